@@ -1,0 +1,70 @@
+const TRANSFORMED_PACKAGES = [
+  "@expo",
+  "@react-native",
+  "@react-navigation",
+  "@shopify",
+  "expo",
+  "p-limit",
+  "p-timeout",
+  "pretty-bytes",
+  "react-native",
+  "standard-navigation",
+  "yocto-queue",
+];
+
+// Modules that import neither React Native nor Skia. Their tests skip the preset's start-up cost.
+const LOGIC_DIRECTORIES = [
+  "<rootDir>/app/storage/",
+  "<rootDir>/app/stores/",
+  "<rootDir>/app/utils/",
+  "<rootDir>/plugins/",
+  "<rootDir>/test/faults/",
+  "<rootDir>/test/privacy/",
+];
+
+const sharedConfig = {
+  transform: {
+    // The caller matches Metro's, so that tests run the React Compiler's output.
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "metro", platform: "ios", supportsReactCompiler: true } },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "logic",
+      testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+      setupFilesAfterEnv: ["<rootDir>/test/setup/common.js"],
+    },
+    {
+      ...sharedConfig,
+      displayName: "app",
+      preset: "jest-expo",
+      testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+      testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
+      testMatch: ["<rootDir>/{app,test}/**/*.test.{js,jsx}"],
+      testPathIgnorePatterns: LOGIC_DIRECTORIES,
+      transform: {
+        ...sharedConfig.transform,
+        "/assets/.+\\.(webp|wav)$": "<rootDir>/test/setup/assetTransformer.js",
+      },
+      setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+      setupFilesAfterEnv: [
+        "@shopify/react-native-skia/jestSetup.js",
+        "<rootDir>/test/setup/common.js",
+        "<rootDir>/test/setup/nativeLibraries.js",
+      ],
+    },
+  ],
+};

@@ -1,0 +1,9 @@
+import { configureGlobal } from "fast-check";
+import failOnConsole from "jest-fail-on-console";
+
+configureGlobal({ seed: 20270108 });
+
+failOnConsole();
+
+// Tests inject failures on purpose. Any other warning or error fails the test that prints it.
+jest.mock("../../app/utils/logError");
