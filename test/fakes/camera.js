@@ -1,5 +1,5 @@
 import { createElement, useEffect, useEffectEvent, useImperativeHandle } from "react";
-import { createJpegBytes, createVideoBytes } from "./sampleMedia";
+import { createSamplePhoto, createSampleVideo } from "./sampleMedia";
 
 const MIN_RECORDING_MS = 1000;
 
@@ -47,24 +47,24 @@ export function createFakeCamera({ files, permissions }) {
     rejectCapture?.(new Error("Preview unmounted during a capture"));
   }
 
-  async function runCapture(extension, captureBytes) {
+  async function runCapture(capture) {
     if (!isReady) throw new Error("Capture started before onReady");
     if (rejectCapture) throw new Error("Capture started while another capture is pending");
     try {
-      const bytes = await new Promise((resolve, reject) => {
+      const file = await new Promise((resolve, reject) => {
         rejectCapture = reject;
-        captureBytes().then(resolve, reject);
+        capture().then(resolve, reject);
       });
-      return await files.writeTemporaryFile(bytes, extension);
+      return files.addTemporaryFile(file);
     } finally {
       rejectCapture = null;
       endRecording?.();
     }
   }
 
-  async function capturePhotoBytes() {
+  async function capturePhoto() {
     await consumeInjectedOutcome("photo");
-    return createJpegBytes();
+    return createSamplePhoto();
   }
 
   /** Resolves with the elapsed milliseconds when the recording ends. */
@@ -80,7 +80,7 @@ export function createFakeCamera({ files, permissions }) {
     });
   }
 
-  async function captureVideoBytes({ maxDurationSec }) {
+  async function captureVideo({ maxDurationSec }) {
     if (previewProps.mode !== "video") throw new Error('recordVideo: mode is not "video"');
     if (!previewProps.isMuted && !permissions.isGranted("microphone")) {
       throw new Error("recordVideo: isMuted is false without the microphone permission");
@@ -92,12 +92,12 @@ export function createFakeCamera({ files, permissions }) {
     if (elapsedMs < MIN_RECORDING_MS) {
       throw new Error(`recordVideo: stopped after ${elapsedMs} ms with no valid data`);
     }
-    return createVideoBytes(elapsedMs / 1000);
+    return createSampleVideo(elapsedMs / 1000);
   }
 
   const previewHandle = {
-    takePhoto: jest.fn(() => runCapture("jpg", capturePhotoBytes)),
-    recordVideo: jest.fn((options) => runCapture("mov", () => captureVideoBytes(options))),
+    takePhoto: jest.fn(() => runCapture(capturePhoto)),
+    recordVideo: jest.fn((options) => runCapture(() => captureVideo(options))),
     stopRecording: jest.fn(() => endRecording?.()),
   };
 

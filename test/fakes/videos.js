@@ -1,11 +1,19 @@
 import { createElement, useEffect, useId } from "react";
-import { createJpegBytes, readVideoDurationSec } from "./sampleMedia";
-
-const VIDEO_SIZE = { sourceWidthPx: 720, sourceHeightPx: 1280 };
+import { createFakeOperations } from "./fakeOperations";
+import { createSamplePhoto } from "./sampleMedia";
 
 /** The Player emits nothing by itself, so a video stalls until a test calls an `emit` control. */
 export function createFakeVideos(files) {
   const propsByPlayerId = new Map();
+
+  function createPoster(uri) {
+    const { byteCount, widthPx, heightPx, durationSec } = files.requireFile(uri);
+    if (byteCount === 0 || durationSec === null) {
+      throw new Error(`createPoster: cannot decode ${uri}`);
+    }
+    const poster = files.addTemporaryFile(createSamplePhoto());
+    return { ...poster, sourceWidthPx: widthPx, sourceHeightPx: heightPx, durationSec };
+  }
 
   function Player(props) {
     const playerId = useId();
@@ -30,11 +38,7 @@ export function createFakeVideos(files) {
   }
 
   return {
-    createPoster: jest.fn(async (uri) => {
-      const durationSec = readVideoDurationSec(await files.readBytes(uri));
-      const poster = await files.writeTemporaryFile(createJpegBytes(), "jpg");
-      return { ...poster, ...VIDEO_SIZE, durationSec };
-    }),
+    ...createFakeOperations({ createPoster }),
     Player,
 
     getPlayerProps,
