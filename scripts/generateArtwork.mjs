@@ -36,6 +36,10 @@ async function applySteps(input, steps) {
   return image;
 }
 
+function fitInSquare(image, sizePx) {
+  return image.resize(sizePx, sizePx, { fit: "contain", background: TRANSPARENT });
+}
+
 function createOutlineMask(artwork) {
   return applySteps(artwork, [
     (image) => image.extractChannel("alpha"),
@@ -67,7 +71,7 @@ async function fillMask(mask, color) {
 
 async function renderSticker(svg) {
   const artwork = await applySteps(svg, [
-    (image) => image.resize(STICKER_SIZE_PX - 2 * STICKER_MARGIN_PX),
+    (image) => fitInSquare(image, STICKER_SIZE_PX - 2 * STICKER_MARGIN_PX),
     (image) =>
       image.extend({
         top: STICKER_MARGIN_PX,
@@ -87,7 +91,7 @@ async function renderSticker(svg) {
 }
 
 function renderPicture(svg) {
-  return sharp(svg).resize(PICTURE_SIZE_PX).webp(WEBP_OPTIONS).toBuffer();
+  return fitInSquare(sharp(svg), PICTURE_SIZE_PX).webp(WEBP_OPTIONS).toBuffer();
 }
 
 function createIndexSource(exportName, names) {
