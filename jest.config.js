@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   "p-limit",
   "p-timeout",
   "pretty-bytes",
+  "react-error-boundary",
   "react-native",
   "standard-navigation",
   "yocto-queue",
