@@ -15,8 +15,7 @@ export function parseRecord(schema, text) {
 
 /** Returns the JSON text of `value`. Throws when it violates `schema`, as it could not be read back. */
 export function serializeRecord(schema, value) {
-  v.assert(schema, value);
-  return JSON.stringify(value);
+  return JSON.stringify(v.parse(schema, value));
 }
 
 /** Stores one JSON record under `key`. Operations apply in call order. */

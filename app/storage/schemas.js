@@ -15,6 +15,12 @@ const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 // JSON stores an infinite number as null, which would make the record unreadable.
 const finiteNumberSchema = v.pipe(v.number(), v.finite());
+// Android cannot read a value above about 2 MB. Four decimals keep 50,000 points under 1 MB, and
+// resolve 0.3 px of a 3,000 px image.
+const coordinateSchema = v.pipe(
+  finiteNumberSchema,
+  v.transform((fraction) => Math.round(fraction * 10_000) / 10_000),
+);
 
 export const mediaItemSchema = v.object({
   id: idSchema,
@@ -45,7 +51,7 @@ export const recipeSchema = v.object({
     }),
   ),
   strokes: v.array(
-    v.object({ color: v.string(), width: finiteNumberSchema, points: v.array(finiteNumberSchema) }),
+    v.object({ color: v.string(), width: finiteNumberSchema, points: v.array(coordinateSchema) }),
   ),
   frameId: v.nullable(v.string()),
 });

@@ -1,0 +1,50 @@
+import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
+import { compareOldestFirst } from "./mediaOrder";
+
+/** The days that a removed item stays in Recently removed. */
+export const RETENTION_DAYS = 7;
+
+const INTERVAL_MS_BY_SCHEDULE = { daily: millisecondsInDay, weekly: millisecondsInWeek };
+
+export function sumBytes(items) {
+  return items.reduce((totalBytes, item) => totalBytes + item.bytes, 0);
+}
+
+/** Returns the items that a cleanup at `nowMs` removes, oldest first. `items` can have any order. */
+export function planCleanup({ items, settings, nowMs }) {
+  const activeItems = items.filter((item) => item.deletedAt === null);
+  const candidates = activeItems
+    .filter((item) => !(settings.protectStarred && item.starred))
+    .sort(compareOldestFirst);
+  const cutoffMs = nowMs - settings.cleanupAgeDays * millisecondsInDay;
+
+  const plannedItems = [];
+  let remainingBytes = sumBytes(activeItems);
+  for (const item of candidates) {
+    const isTooOld = Date.parse(item.createdAt) < cutoffMs;
+    const isOverBudget = remainingBytes > settings.budgetBytes;
+    const isOverLimit = activeItems.length - plannedItems.length > settings.countLimit;
+    if (!isTooOld && !isOverBudget && !isOverLimit) break;
+    plannedItems.push(item);
+    remainingBytes -= item.bytes;
+  }
+  return plannedItems;
+}
+
+/** A `lastCleanupAt` in the future counts as due, because the clock can move backwards. */
+export function isCleanupDue({ settings: { cleanupSchedule, lastCleanupAt }, nowMs }) {
+  if (cleanupSchedule === "off") return false;
+  if (lastCleanupAt === null) return true;
+  const elapsedMs = nowMs - Date.parse(lastCleanupAt);
+  return elapsedMs < 0 || elapsedMs >= INTERVAL_MS_BY_SCHEDULE[cleanupSchedule];
+}
+
+/** Returns the days until the removed `item` is erased, rounded up: 0 to RETENTION_DAYS. */
+export function getRetentionDaysLeft(item, nowMs) {
+  const elapsedDays = Math.max(0, nowMs - Date.parse(item.deletedAt)) / millisecondsInDay;
+  return Math.max(0, Math.ceil(RETENTION_DAYS - elapsedDays));
+}
+
+export function isRetentionExpired(item, nowMs) {
+  return item.deletedAt !== null && getRetentionDaysLeft(item, nowMs) === 0;
+}
