@@ -1,7 +1,8 @@
 import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { AppState, View } from "react-native";
+import { View } from "react-native";
+import { useIsAppActive } from "./appState";
 import { styles } from "./VideoPlayer.styles";
 
 const PROGRESS_INTERVAL_SEC = 0.25;
@@ -43,22 +44,18 @@ export function VideoPlayer({ uri, isPlaying, onProgress, onEnd, onError, style 
     if (player.status === "error") reportEarlyError();
   }, [player]);
 
+  // The library pauses in the background and does not resume by itself.
+  const shouldPlay = useIsAppActive() && isPlaying;
   useEffect(() => {
-    if (!isPlaying) {
+    if (!shouldPlay) {
       player.pause();
-      return undefined;
+    } else if (hasEndedRef.current) {
+      hasEndedRef.current = false;
+      player.replay();
+    } else {
+      player.play();
     }
-
-    if (hasEndedRef.current) player.replay();
-    else player.play();
-    hasEndedRef.current = false;
-
-    // The library pauses in the background and does not resume.
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active" && !hasEndedRef.current) player.play();
-    });
-    return () => subscription.remove();
-  }, [player, isPlaying]);
+  }, [player, shouldPlay]);
 
   return (
     <View style={[styles.container, style]}>

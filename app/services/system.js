@@ -1,13 +1,14 @@
 import Constants from "expo-constants";
 import * as SplashScreen from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { AccessibilityInfo, AppState, BackHandler, Linking, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Linking, Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { colors } from "../theme";
 import { logError } from "../utils/logError";
+import { getAppState, subscribeToAppState } from "./appState";
 
-function subscribe(emitter, eventName, listener) {
-  const subscription = emitter.addEventListener(eventName, listener);
+function subscribeToBackPress(listener) {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", listener);
   return () => subscription.remove();
 }
 
@@ -21,9 +22,9 @@ export function createSystemService({ supportEmail }) {
     appVersion: Constants.expoConfig.version,
     supportEmail: supportEmail || null,
     SafeAreaProvider,
-    getAppState: () => AppState.currentState,
-    subscribeToAppState: (listener) => subscribe(AppState, "change", listener),
-    subscribeToBackPress: (listener) => subscribe(BackHandler, "hardwareBackPress", listener),
+    getAppState,
+    subscribeToAppState,
+    subscribeToBackPress,
     hideSplashScreen: () => SplashScreen.hide(),
     announce: (text) => AccessibilityInfo.announceForAccessibility(text),
     openSettings: () => Linking.openSettings(),

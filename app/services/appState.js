@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+export function getAppState() {
+  return AppState.currentState;
+}
+
+export function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+export function useIsAppActive() {
+  return useSyncExternalStore(subscribeToAppState, getAppState) === "active";
+}

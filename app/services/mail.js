@@ -1,0 +1,8 @@
+import { composeAsync } from "expo-mail-composer";
+
+export const mail = {
+  /** Resolves with no status, because Android reports "sent" even after a cancel. */
+  async compose({ recipient, subject, body }) {
+    await composeAsync({ recipients: [recipient], subject, body, isHtml: false });
+  },
+};
