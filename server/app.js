@@ -34,6 +34,11 @@ export function createApp({ databaseUrl, maxRequestsPerMinute = DEFAULT_MAX_REQU
     keyGenerator: () => "global",
   });
   app.register(registerRoutes, { pool });
+
+  // A connection that is busy at shutdown would stay open for the 72 s keep-alive timeout.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook("onClose", () => pool.end());
 
   return app;

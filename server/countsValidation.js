@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 
-const COUNTER_KEYS = JSON.parse(readFileSync(new URL("usageCounterKeys.json", import.meta.url)));
+export const COUNTER_KEYS = JSON.parse(
+  readFileSync(new URL("usageCounterKeys.json", import.meta.url)),
+);
 const COUNT_SCHEMA = { type: "integer", minimum: 0, maximum: 1_000_000 };
 const MIN_PERIOD_START = "2025-01-01";
 // A phone sends its local date, which can be ahead of UTC, from a clock that can be fast.
