@@ -1,0 +1,29 @@
+import { View } from "react-native";
+import { useScreenLayout } from "../../hooks/useScreenLayout";
+import { styles } from "./Screen.styles";
+
+/**
+ * Lays `children` out in the safe area, between a full-screen `background` and `overlay`. While
+ * there is an `overlay`, such as a Sheet, the children take no touches and no screen-reader focus.
+ * A scrolling screen sets `hasBottomInset` to false and pads its own content.
+ */
+export function Screen({ background, overlay, hasBottomInset = true, style, children }) {
+  const { insets } = useScreenLayout();
+  const isCovered = Boolean(overlay);
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
+    paddingLeft: insets.left,
+  };
+
+  return (
+    <View style={[styles.screen, style]}>
+      {background}
+      <View aria-hidden={isCovered} style={[styles.content, isCovered && styles.covered, padding]}>
+        {children}
+      </View>
+      {overlay}
+    </View>
+  );
+}

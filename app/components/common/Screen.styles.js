@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../../theme";
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
+  content: { flex: 1, pointerEvents: "box-none" },
+  covered: { pointerEvents: "none" },
+});

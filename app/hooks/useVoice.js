@@ -1,0 +1,11 @@
+import { useServices, useSettingsStore } from "../context/AppContext";
+
+/** Returns `speakText(text)`, which is silent while the parent has switched the voice off. */
+export function useVoice() {
+  const { speech } = useServices();
+  const voiceEnabled = useSettingsStore((state) => state.settings.voiceEnabled);
+
+  return (text) => {
+    if (voiceEnabled) speech.speak(text);
+  };
+}

@@ -1,0 +1,14 @@
+// Hermes has no Intl.PluralRules, which i18next uses to select plural forms.
+import "intl-pluralrules";
+import { createInstance } from "i18next";
+import { en } from "./en";
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: "en-GB",
+  fallbackLng: "en",
+  resources: { en: { translation: en } },
+  // Strings go to Text components, never to HTML.
+  interpolation: { escapeValue: false },
+});
