@@ -4,6 +4,7 @@ export const colors = {
   surface: "#1B1833",
   surfaceRaised: "#282447",
   border: "#353058",
+  trackOff: "#6A6494",
   text: "#FFF9EE",
   textMuted: "#B4AFD1",
   white: "#FFFFFF",
@@ -82,6 +83,7 @@ export const typography = {
   label: { fontFamily: fonts.display, fontSize: 15 },
   body: { fontFamily: fonts.body, fontSize: 16 },
   bodyStrong: { fontFamily: fonts.bodyStrong, fontSize: 16 },
+  button: { fontFamily: fonts.bodyStrong, fontSize: 15 },
   caption: { fontFamily: fonts.body, fontSize: 13 },
   captionStrong: { fontFamily: fonts.bodyStrong, fontSize: 13 },
 };

@@ -1,0 +1,38 @@
+import { isCleanupDue, planCleanup } from "../utils/cleanup";
+import { logError } from "../utils/logError";
+import { selectActiveItems, selectItem } from "./mediaSelectors";
+
+/** Moves `items` to Recently removed and records the run. Rejects when the removal fails. */
+export async function applyCleanup({ media, settings, usage }, items) {
+  await media.getState().softDeleteItems(items.map((item) => item.id));
+  await settings.getState().updateSettings({ lastCleanupAt: new Date().toISOString() });
+  usage.getState().countEvent("cleanup_run");
+}
+
+async function runScheduledCleanup(stores) {
+  await stores.media.getState().loadItems();
+  const { settings, updateSettings } = stores.settings.getState();
+  const nowMs = Date.now();
+  if (!isCleanupDue({ settings, nowMs })) return;
+
+  const items = planCleanup({ items: selectActiveItems(stores.media.getState()), settings, nowMs });
+  const setNoticeCount = (count) =>
+    updateSettings({ unseenCleanupCount: settings.unseenCleanupCount + count });
+
+  // The notice is stored first, so that a removal is announced even if the app is killed during it.
+  await setNoticeCount(items.length);
+  try {
+    await applyCleanup(stores, items);
+  } catch (error) {
+    const isRemoved = (item) => selectItem(stores.media.getState(), item.id).deletedAt !== null;
+    await setNoticeCount(items.filter(isRemoved).length);
+    throw error;
+  }
+}
+
+/** Runs whatever has become due. A task that fails does not skip the next one. Never rejects. */
+export async function runForegroundTasks(stores) {
+  await stores.media.getState().purgeExpiredItems().catch(logError);
+  await runScheduledCleanup(stores).catch(logError);
+  await stores.usage.getState().sendDueCounts();
+}

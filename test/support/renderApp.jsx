@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { App } from "../../app/App";
+import { DEFAULT_SETTINGS } from "../../app/utils/settings";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { seedMediaItems } from "./mediaFixtures";
+
+// React commits at the end of each act(), so long waits are split to let effects start new timers.
+const TIME_STEP_MS = 250;
+
+/** Advances the fake clock by `durationMs` and settles pending promises. */
+export async function advanceTime(durationMs = 0) {
+  let remainingMs = durationMs;
+  do {
+    const stepMs = Math.min(remainingMs, TIME_STEP_MS);
+    await act(() => jest.advanceTimersByTimeAsync(stepMs));
+    remainingMs -= stepMs;
+  } while (remainingMs > 0);
+}
+
+/** Calls `action`, such as a control of a fake, and settles the updates that follow. */
+export async function runAndSettle(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTime();
+}
+
+/** Starts the whole app under fake timers, with `items` and `settings` stored. Returns `services`. */
+export async function renderApp({ services = createFakeServices(), items, settings } = {}) {
+  jest.useFakeTimers({ now: Date.now() });
+  if (items) seedMediaItems(services, items);
+  if (settings) services.keyValueStore.setJson("settings", { ...DEFAULT_SETTINGS, ...settings });
+
+  render(<App services={services} />);
+  // The first pass completes start-up; the second, the effects of the first screen.
+  await advanceTime();
+  await advanceTime(TIME_STEP_MS);
+  return services;
+}
+
+/** Unmounts the app and starts it again on the same stored data. Returns the new `services`. */
+export function restartApp({ crypto, files, keyValueStore, permissions }) {
+  screen.unmount();
+  return renderApp({ services: createFakeServices({ crypto, files, keyValueStore, permissions }) });
+}
+
+/** Activates `target`, an element or the accessible name of one, as a screen reader does. */
+export async function press(target) {
+  const isName = typeof target === "string" || target instanceof RegExp;
+  const element = isName ? screen.getByLabelText(target) : target;
+  await runAndSettle(() => fireEvent(element, "accessibilityTap"));
+}
