@@ -1,0 +1,3 @@
+export function LibraryCallouts() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StorageSummary() {
+  return null;
+}

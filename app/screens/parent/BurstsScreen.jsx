@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+import { ParentScreen } from "../../components/parent/ParentScreen";
+
+export function BurstsScreen() {
+  const { t } = useTranslation();
+
+  return <ParentScreen title={t("manageMedia.bursts.title")} />;
+}
