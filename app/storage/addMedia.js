@@ -24,7 +24,6 @@ export async function addMedia({ services, records }, { file, recipe, ...fields 
   } catch (error) {
     await files.deleteFile(filePath).catch(logError);
     await files.deleteFile(getThumbnailPath(id)).catch(logError);
-    await files.deleteTemporaryFile(file.uri).catch(logError);
     if (recipe) await removeRecipes(keyValueStore, [id]).catch(logError);
     throw error;
   }

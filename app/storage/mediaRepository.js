@@ -8,7 +8,7 @@ import { readRecipe } from "./recipeRecords";
 import { reconcileMedia } from "./reconcileMedia";
 
 function getTimestamp() {
-  return new Date(Date.now()).toISOString();
+  return new Date().toISOString();
 }
 
 /**
@@ -20,19 +20,24 @@ export function createMediaRepository(services, { getNewestItem, onItemsChange, 
   const queue = createMediaQueue({ loadRecords: records.load, onStatusChange });
   const context = { services, records, queue };
 
-  function addItem({ kind, file, recipe, durationSec = null, isMuted = false, sourceId = null }) {
-    return queue.runTask(() =>
-      addMedia(context, {
-        kind,
-        file,
-        recipe,
-        durationSec,
-        isMuted,
-        // A cleanup can remove the original while the Editor is open.
-        sourceId: sourceId !== null && records.hasActiveItem(sourceId) ? sourceId : null,
-        createdAt: getNextCreatedAt(getNewestItem(), Date.now()),
-      }),
-    );
+  async function addItem({ kind, file, recipe, durationSec = null, isMuted = false, sourceId }) {
+    try {
+      return await queue.runTask(() =>
+        addMedia(context, {
+          kind,
+          file,
+          recipe,
+          durationSec,
+          isMuted,
+          // A cleanup can remove the original while the Editor is open.
+          sourceId: sourceId && records.hasActiveItem(sourceId) ? sourceId : null,
+          createdAt: getNextCreatedAt(getNewestItem(), Date.now()),
+        }),
+      );
+    } catch (error) {
+      await services.files.deleteTemporaryFile(file.uri).catch(logError);
+      throw error;
+    }
   }
 
   function updateItems(ids, changes) {

@@ -21,9 +21,8 @@ export async function writeRecipe(keyValueStore, mediaId, recipe) {
   await keyValueStore.setItem(getRecipeKey(mediaId), text);
 }
 
-export async function removeRecipes(keyValueStore, mediaIds) {
-  // Android's multiRemove rejects an empty list.
-  if (mediaIds.length > 0) await keyValueStore.multiRemove(mediaIds.map(getRecipeKey));
+export function removeRecipes(keyValueStore, mediaIds) {
+  return keyValueStore.multiRemove(mediaIds.map(getRecipeKey));
 }
 
 export async function listRecipeMediaIds(keyValueStore) {

@@ -33,7 +33,9 @@ async function takeSnapshot({ services: { files, keyValueStore }, records }) {
 
 /** A directory listing alone never drops a record: `getFileInfo` has to confirm each one. */
 function dropRecordsWithoutFile({ services, queue, records }, { items, filePaths }) {
-  const unlistedIds = items.map((item) => item.id).filter((id) => !filePaths.has(id));
+  const unlistedIds = items
+    .filter((item) => filePaths.get(item.id) !== item.filePath)
+    .map((item) => item.id);
 
   return queue.runInBatches(unlistedIds, async (batchIds) => {
     const droppedIds = [];

@@ -45,11 +45,16 @@ function toggleIds(sortedIds, toggledIds, getItem) {
 /** Returns the index for the new `shards`. A list whose members are unchanged keeps its identity. */
 export function updateMediaIndex(index, shards, changedIds) {
   const getItem = (id) => findItem(shards, id) ?? findItem(index.shards, id);
+  const changes = changedIds.map((id) => ({
+    id,
+    previousItem: findItem(index.shards, id),
+    nextItem: findItem(shards, id),
+  }));
 
   function updateIds(sortedIds, isMember) {
-    const toggledIds = changedIds.filter(
-      (id) => isMember(findItem(index.shards, id)) !== isMember(findItem(shards, id)),
-    );
+    const toggledIds = changes
+      .filter(({ previousItem, nextItem }) => isMember(previousItem) !== isMember(nextItem))
+      .map(({ id }) => id);
     if (toggledIds.length === 0) return sortedIds;
     if (toggledIds.length === 1) return toggleId(sortedIds, toggledIds[0], getItem);
     return toggleIds(sortedIds, toggledIds, getItem);
