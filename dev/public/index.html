@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="dark" />
+    <link rel="icon" href="data:," />
+    <title>%WEB_TITLE%</title>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,17 @@
+import { keyValueStore as asyncStorage } from "../../app/services/keyValueStore";
+import { simulateOperation } from "../scenario/simulateOperation";
+
+export const keyValueStore = {
+  ...asyncStorage,
+
+  // Only the media records are read this way, so `reads` leaves start-up and the settings alone.
+  async multiGet(keys) {
+    await simulateOperation("reads");
+    return asyncStorage.multiGet(keys);
+  },
+
+  async setItem(key, text) {
+    await simulateOperation("writes");
+    await asyncStorage.setItem(key, text);
+  },
+};
