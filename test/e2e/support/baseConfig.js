@@ -1,0 +1,56 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const ROOT_DIRECTORY = path.resolve(__dirname, "../../..");
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+const port = process.env.PORT ?? "8090";
+const runningServerUrl = process.env.PREVIEW_URL;
+
+function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
+    .find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+  }
+  return executablePath;
+}
+
+const exportServer = {
+  command: `npm run build:preview && npx sirv dev/dist --quiet --etag --port ${port}`,
+  cwd: ROOT_DIRECTORY,
+  url: `http://localhost:${port}`,
+  timeout: 600_000,
+};
+
+/** The Playwright settings that the end-to-end tests, screenshots and benchmarks share. */
+export const baseConfig = {
+  testMatch: "*.spec.js",
+  outputDir: path.join(ROOT_DIRECTORY, "test-results"),
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  webServer: runningServerUrl ? undefined : exportServer,
+  use: {
+    baseURL: runningServerUrl ?? exportServer.url,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-GB",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Skia needs WebGL, which SwiftShader emulates. The rest of the page is cheaper in software.
+      args: [
+        "--use-angle=swiftshader",
+        "--enable-unsafe-swiftshader",
+        "--disable-gpu-compositing",
+        "--disable-accelerated-2d-canvas",
+      ],
+    },
+  },
+};

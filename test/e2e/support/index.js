@@ -1,0 +1,12 @@
+export { expect } from "@playwright/test";
+export { getControls, longPress, tapControl } from "./controls";
+export { test } from "./fixtures";
+export { drag, getCenter, pinch, restFinger, rotate } from "./gestures";
+export {
+  getDeviceEvents,
+  openApp,
+  pressBack,
+  reloadApp,
+  updateScenario,
+  waitForCamera,
+} from "./preview";

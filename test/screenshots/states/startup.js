@@ -1,0 +1,3 @@
+export const states = [
+  { name: "startup-newer-schema", scenario: { newerSchema: true }, audience: "child" },
+];
