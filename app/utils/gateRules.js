@@ -1,0 +1,15 @@
+export const MAX_FAILED_ATTEMPTS = 3;
+export const GATE_LOCKOUT_SEC = 30;
+export const PARENT_SESSION_MS = 5 * 60 * 1000;
+export const PIN_LENGTH = 4;
+const PIN_RESET_DELAY_MS = 24 * 60 * 60 * 1000;
+
+/** Returns the time at which a reset that was requested at `pinResetRequestedAt` takes effect. */
+export function getPinResetTimeMs(pinResetRequestedAt) {
+  return Date.parse(pinResetRequestedAt) + PIN_RESET_DELAY_MS;
+}
+
+/** A start in the future counts as expired, so setting the clock back cannot extend a session. */
+export function isSessionExpired({ startedAtMs, nowMs }) {
+  return nowMs < startedAtMs || nowMs >= startedAtMs + PARENT_SESSION_MS;
+}
