@@ -1,0 +1,33 @@
+import { solveProblemText } from "../../support/gateProblem";
+import { longPress, tapControl } from "./controls";
+
+/** Holds the Camera's gear until the gate opens. */
+export function openGate(page) {
+  return longPress(page, page.getByTestId("parent-gear"));
+}
+
+/** Types `digits` on the gate's keypad, without submitting them. */
+export async function typeDigits(page, digits) {
+  for (const digit of String(digits)) await tapControl(page, digit);
+}
+
+export async function enterDigits(page, digits) {
+  await typeDigits(page, digits);
+  await tapControl(page, "Enter");
+}
+
+export async function getCorrectAnswer(page) {
+  return solveProblemText(await page.getByTestId("gate-problem").textContent());
+}
+
+/** Answers the problem on screen correctly. */
+export async function solveGate(page) {
+  await enterDigits(page, await getCorrectAnswer(page));
+}
+
+/** Goes from the Camera through the gate, then taps each of `controlNames` in order. */
+export async function openParentArea(page, ...controlNames) {
+  await openGate(page);
+  await solveGate(page);
+  for (const controlName of controlNames) await tapControl(page, controlName);
+}
