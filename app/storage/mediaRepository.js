@@ -1,4 +1,5 @@
 import { isRetentionExpired } from "../utils/cleanup";
+import { logError } from "../utils/logError";
 import { getNextCreatedAt } from "../utils/mediaOrder";
 import { addMedia } from "./addMedia";
 import { createMediaQueue } from "./mediaQueue";
