@@ -31,12 +31,18 @@ export function planCleanup({ items, settings, nowMs }) {
   return plannedItems;
 }
 
-/** A `lastCleanupAt` in the future counts as due, because the clock can move backwards. */
-export function isCleanupDue({ settings: { cleanupSchedule, lastCleanupAt }, nowMs }) {
-  if (cleanupSchedule === "off") return false;
-  if (lastCleanupAt === null) return true;
-  const elapsedMs = nowMs - Date.parse(lastCleanupAt);
-  return elapsedMs < 0 || elapsedMs >= INTERVAL_MS_BY_SCHEDULE[cleanupSchedule];
+/**
+ * Returns null while the schedule is off, and `nowMs` when a run is due. A `lastCleanupAt` in the
+ * future counts as due, because the clock can move backwards.
+ */
+export function getNextCleanupAtMs({ cleanupSchedule, lastCleanupAt }, nowMs) {
+  if (cleanupSchedule === "off") return null;
+  if (lastCleanupAt === null || Date.parse(lastCleanupAt) > nowMs) return nowMs;
+  return Math.max(nowMs, Date.parse(lastCleanupAt) + INTERVAL_MS_BY_SCHEDULE[cleanupSchedule]);
+}
+
+export function isCleanupDue({ settings, nowMs }) {
+  return getNextCleanupAtMs(settings, nowMs) === nowMs;
 }
 
 /** Returns the days until the removed `item` is erased, rounded up: 0 to RETENTION_DAYS. */

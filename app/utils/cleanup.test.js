@@ -6,6 +6,7 @@ import {
   getTimestampDaysAgo,
 } from "../../test/support/mediaFixtures";
 import {
+  getNextCleanupAtMs,
   getRetentionDaysLeft,
   isCleanupDue,
   isRetentionExpired,
@@ -156,6 +157,12 @@ test.each([
     expect(isCleanupDue({ settings: { cleanupSchedule, lastCleanupAt }, nowMs })).toBe(expected);
   },
 );
+
+test("getNextCleanupAtMs is one interval after lastCleanupAt", () => {
+  const settings = { cleanupSchedule: "weekly", lastCleanupAt: getTimestampDaysAgo(2) };
+
+  expect(getNextCleanupAtMs(settings, nowMs)).toBe(nowMs + 5 * millisecondsInDay);
+});
 
 test.each([
   [-3, 7],
