@@ -3,6 +3,7 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View } from "react-native";
 import { useIsAppActive } from "./appState";
+import { useAudioSessionLock } from "./audioSession";
 import { styles } from "./VideoPlayer.styles";
 
 const PROGRESS_INTERVAL_SEC = 0.25;
@@ -46,6 +47,7 @@ export function VideoPlayer({ uri, isPlaying, onProgress, onEnd, onError, style 
 
   // The library pauses in the background and does not resume by itself.
   const shouldPlay = useIsAppActive() && isPlaying;
+  useAudioSessionLock(shouldPlay);
   useEffect(() => {
     if (!shouldPlay) {
       player.pause();

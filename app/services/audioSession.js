@@ -1,20 +1,34 @@
 import { setAudioModeAsync } from "expo-audio";
+import { useEffect } from "react";
 import { Platform } from "react-native";
 
 // Module state, because the process has one audio session.
-let isMicrophoneAttached = false;
+let lockCount = 0;
+let isModePermanent = false;
 
-export function setMicrophoneAttached(isAttached) {
-  isMicrophoneAttached = isAttached;
+/**
+ * Keeps the iOS session's category as it is while `isLocked`. Changing it would cut off an attached
+ * microphone, or mute a playing video.
+ */
+export function useAudioSessionLock(isLocked) {
+  useEffect(() => (isLocked ? acquireLock() : undefined), [isLocked]);
+}
+
+function acquireLock() {
+  lockCount += 1;
+  return () => {
+    lockCount -= 1;
+  };
 }
 
 /**
  * Makes the next sound obey the silent switch. Call it before every sound: on iOS, the video
- * player and the camera each replace the session's category with one that ignores the switch.
+ * player and the camera each leave the session in a category that ignores the switch.
  */
 export async function configureAudioSession() {
-  // The iOS category that obeys the switch has no input, so it would cut off the microphone.
-  if (Platform.OS === "ios" && isMicrophoneAttached) return;
+  if (isModePermanent || (Platform.OS === "ios" && lockCount > 0)) return;
 
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
+  // Android keeps the mode, and a further call would reset the system's audio route.
+  isModePermanent = Platform.OS === "android";
 }

@@ -11,7 +11,6 @@ const STABLE_SAMPLE_COUNT = 3;
 
 function subscribe(listener) {
   let isSubscribed = true;
-  let physicalRotation = null;
   let candidateRotation = null;
   let candidateSampleCount = 0;
   let reportedRotation = null;
@@ -29,12 +28,10 @@ function subscribe(listener) {
     const interfaceRotation = await getInterfaceRotation();
     if (!isSubscribed) return;
 
-    // A device that lies flat keeps its last rotation, or counts as upright if it has none.
-    physicalRotation =
-      getRotationFromAcceleration(acceleration, Platform.OS) ??
-      physicalRotation ??
-      interfaceRotation;
-    reportIfStable(normalizeDegrees(physicalRotation - interfaceRotation));
+    const physicalRotation = getRotationFromAcceleration(acceleration, Platform.OS);
+    const isFlat = physicalRotation === null;
+    if (isFlat) reportIfStable(reportedRotation ?? 0);
+    else reportIfStable(normalizeDegrees(physicalRotation - interfaceRotation));
   }
 
   Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);

@@ -1,8 +1,8 @@
 import { CameraView } from "expo-camera";
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { getPreviewSize } from "../../utils/previewSize";
-import { setMicrophoneAttached } from "../audioSession";
+import { useAudioSessionLock } from "../audioSession";
 import { styles } from "./CameraPreview.styles";
 import { capturePhoto, startRecording } from "./capture";
 import { rotatePhoto, rotateVideo } from "./rotateCapture";
@@ -24,10 +24,7 @@ export function CameraPreview({ ref, facing, mode, zoomFactor, isMuted, onReady,
 
   // An attached microphone suppresses haptics on iOS, so photo mode detaches it.
   const isMicrophoneAttached = mode === "video" && !isMuted;
-  useEffect(() => {
-    setMicrophoneAttached(isMicrophoneAttached);
-    return () => setMicrophoneAttached(false);
-  }, [isMicrophoneAttached]);
+  useAudioSessionLock(isMicrophoneAttached);
 
   async function takePhoto(orientation) {
     const [photo, degrees] = await Promise.all([
