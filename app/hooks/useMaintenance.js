@@ -1,15 +1,15 @@
-import pLimit from "p-limit";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useStores } from "../context/AppContext";
 import { runForegroundTasks } from "../stores/maintenance";
 import { logError } from "../utils/logError";
 import { useIsAppActive } from "./useIsAppActive";
+import { useSerialQueue } from "./useSerialQueue";
 
 /** Loads and reconciles the media after the first screen mounts, and runs due tasks on foreground. */
 export function useMaintenance() {
   const stores = useStores();
   const isAppActive = useIsAppActive();
-  const [enqueue] = useState(() => pLimit(1));
+  const enqueue = useSerialQueue();
 
   useEffect(() => {
     stores.media.getState().reconcileItems().catch(logError);

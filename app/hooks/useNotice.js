@@ -1,18 +1,14 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useServices } from "../context/AppContext";
+import { useTransientState } from "./useTransientState";
 
-const NOTICE_DURATION_MS = 2000;
-
-/** Holds the props of one `Notice` for a moment, and reads its text to a screen reader. */
-export function useNotice() {
+/** Holds the props of one `Notice` for `durationMs`, and reads its text to a screen reader. */
+export function useNotice(durationMs = 2000) {
   const { system } = useServices();
-  const [notice, showNotice] = useState(null);
+  const [notice, showNotice] = useTransientState(durationMs);
 
   useEffect(() => {
-    if (!notice) return;
-    system.announce(notice.text);
-    const timeoutId = setTimeout(() => showNotice(null), NOTICE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
+    if (notice) system.announce(notice.text);
   }, [system, notice]);
 
   return { notice, showNotice };

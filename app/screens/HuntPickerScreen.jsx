@@ -1,5 +1,42 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { LoadingIndicator } from "../components/common/LoadingIndicator";
+import { NightSky } from "../components/common/NightSky";
 import { Screen } from "../components/common/Screen";
+import { HuntHeader } from "../components/hunt/HuntHeader";
+import { HuntOption } from "../components/hunt/HuntOption";
+import { useHuntStore } from "../context/AppContext";
+import { useSpokenPrompt } from "../hooks/useSpokenPrompt";
+import { HUNTS } from "../utils/hunts";
+import { styles } from "./HuntPickerScreen.styles";
 
-export function HuntPickerScreen() {
-  return <Screen />;
+export function HuntPickerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isLoaded = useHuntStore((state) => state.isLoaded);
+  const loadCards = useHuntStore((state) => state.loadCards);
+  useSpokenPrompt(t("hunt.pickHunt"));
+
+  useEffect(() => {
+    loadCards();
+  }, [loadCards]);
+
+  return (
+    <Screen background={<NightSky />}>
+      <HuntHeader title={t("hunt.title")} onBack={() => navigation.goBack()} />
+      {isLoaded ? (
+        <ScrollView contentContainerStyle={styles.list}>
+          {HUNTS.map((hunt) => (
+            <HuntOption
+              key={hunt.id}
+              hunt={hunt}
+              onPress={() => navigation.navigate("HuntCard", { huntId: hunt.id })}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        <LoadingIndicator />
+      )}
+    </Screen>
+  );
 }

@@ -9,9 +9,17 @@ import { styles } from "./Touchable.styles";
 // A small child presses slowly and slides a little. A longer contact is a resting finger.
 const MAX_TAP_DURATION_MS = 2000;
 const MAX_TAP_DISTANCE = 24;
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 const acceptTap = createRepeatedTapFilter();
+
+/** Returns the View props through which VoiceOver and TalkBack call `onActivate`. */
+export function createActivationProps(onActivate) {
+  return {
+    onAccessibilityTap: onActivate,
+    accessibilityActions: [{ name: "activate" }],
+    onAccessibilityAction: onActivate,
+  };
+}
 
 /**
  * The base of every control. It uses gesture-handler because a finger resting elsewhere on the
@@ -60,12 +68,9 @@ export function Touchable({
         role={role}
         aria-label={label}
         aria-disabled={disabled}
-        // VoiceOver calls onAccessibilityTap; TalkBack sends the "activate" action.
-        onAccessibilityTap={handlePress}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handlePress}
         style={[style, disabled && styles.disabled, scaleStyle]}
         testID={testID}
+        {...createActivationProps(handlePress)}
         {...viewProps}
       />
     </GestureDetector>
