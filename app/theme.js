@@ -47,6 +47,7 @@ export const sizes = {
   compactControl: 48,
   parentButton: 56,
   childControl: 60,
+  largeControl: 72,
   mainAction: 76,
   shutter: 120,
   // Content stops growing at these widths on a tablet.

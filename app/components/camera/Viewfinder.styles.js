@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { colors, sizes } from "../../theme";
+
+export const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0 },
+  starting: { paddingBottom: sizes.shutter, backgroundColor: colors.background },
+});

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useSettingsStore } from "../../context/AppContext";
+import { useDeviceRotation } from "./useDeviceRotation";
+
+/** Holds the mode, facing, zoom, sound and orientation that the next capture uses. */
+export function useCameraConfig({ cameraLock, permissions }) {
+  const facing = useSettingsStore((state) => state.settings.cameraFacing);
+  const isPortraitLocked = useSettingsStore((state) => state.settings.orientationLock);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const deviceRotation = useDeviceRotation();
+  const [mode, setMode] = useState("photo");
+  const [zoomFactor, setZoomFactor] = useState(1);
+
+  function reconfigureCamera(applyChange) {
+    return cameraLock.runExclusive(() => {
+      applyChange();
+      // iOS does not reapply the zoom to a reconfigured session.
+      setZoomFactor(1);
+    });
+  }
+
+  async function changeMode(nextMode) {
+    if (nextMode === mode) return;
+    await reconfigureCamera(() => setMode(nextMode));
+    if (nextMode === "video") await permissions.requestMicrophone();
+  }
+
+  function flipCamera() {
+    reconfigureCamera(() => updateSettings({ cameraFacing: facing === "back" ? "front" : "back" }));
+  }
+
+  return {
+    mode,
+    facing,
+    zoomFactor,
+    // An attached microphone suppresses haptics on iOS, so it is detached outside video mode.
+    isMuted: mode !== "video" || !permissions.hasMicrophone,
+    deviceRotation,
+    isPortraitLocked,
+    changeMode,
+    flipCamera,
+    setZoomFactor,
+  };
+}

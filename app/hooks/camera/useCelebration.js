@@ -1,0 +1,17 @@
+import { useTransientState } from "../useTransientState";
+
+const CELEBRATION_DURATION_MS = 1800;
+
+/**
+ * Holds `{ item, isBurst }` for a moment after `celebrateItem(item)`. A capture that is stored
+ * during the previous celebration is part of a burst.
+ */
+export function useCelebration() {
+  const [celebration, setCelebration] = useTransientState(CELEBRATION_DURATION_MS);
+
+  function celebrateItem(item) {
+    setCelebration((previous) => ({ item, isBurst: previous !== null }));
+  }
+
+  return { celebration, celebrateItem };
+}
