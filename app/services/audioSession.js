@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 // Module state, because the process has one audio session.
 let lockCount = 0;
-let isModePermanent = false;
+let hasBeenConfigured = false;
 
 /**
  * Keeps the iOS session's category as it is while `isLocked`. Changing it would cut off an attached
@@ -26,9 +26,10 @@ function acquireLock() {
  * player and the camera each leave the session in a category that ignores the switch.
  */
 export async function configureAudioSession() {
-  if (isModePermanent || (Platform.OS === "ios" && lockCount > 0)) return;
+  if (Platform.OS === "ios" && lockCount > 0) return;
+  // Android keeps the mode, and each call also resets the system's audio route.
+  if (Platform.OS === "android" && hasBeenConfigured) return;
 
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers" });
-  // Android keeps the mode, and a further call would reset the system's audio route.
-  isModePermanent = Platform.OS === "android";
+  hasBeenConfigured = true;
 }
