@@ -25,7 +25,10 @@ function checkSize(label, bytes, maxBytes) {
   }
 }
 
-/** `sources` has the path, from the project root, of every module and asset in the bundle. */
+/**
+ * `sources` has the path, from the project root, of every script and asset in the bundle. It omits
+ * JSON modules, which only ESLint's import/no-restricted-paths covers.
+ */
 function checkSources(platform, sources) {
   // With another path format, DEVELOPMENT_SOURCE would match nothing and the check would pass.
   if (!sources.includes(ENTRY_SOURCE)) {
