@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 
-/** Calls `onTimeout` once after `delayMs`. A null `delayMs` cancels the timeout. */
-export function useTimeout(onTimeout, delayMs) {
+/** Calls `onTimeout` after `delayMs`. A null `delayMs` cancels it; a new `resetKey` restarts it. */
+export function useTimeout(onTimeout, delayMs, resetKey) {
   const handleTimeout = useEffectEvent(() => onTimeout());
 
   useEffect(() => {
     if (delayMs === null) return;
     const timeoutId = setTimeout(() => handleTimeout(), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [delayMs]);
+  }, [delayMs, resetKey]);
 }

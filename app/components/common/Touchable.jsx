@@ -32,6 +32,7 @@ export function Touchable({
   disabled = false,
   isRepeatable = false,
   pressedScale = 0.92,
+  maxTapDurationMs = MAX_TAP_DURATION_MS,
   style,
   testID,
   ...viewProps
@@ -54,7 +55,7 @@ export function Touchable({
   const tapGesture = Gesture.Tap()
     .withTestId(testID)
     .enabled(!disabled)
-    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDuration(maxTapDurationMs)
     .maxDistance(MAX_TAP_DISTANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(() => scale.set(withSpring(pressedScale, springs.press)))

@@ -19,6 +19,7 @@ export function ParentScreen({
   isScrollable = true,
   headerAction,
   overlay,
+  scrollViewRef,
   children,
 }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function ParentScreen({
       {isScrollable ? (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Animated from "react-native-reanimated";
+import { useStarToggle } from "../../hooks/gallery/useStarToggle";
+import { useInitialTabItemIds } from "../../hooks/gallery/useTabItemIds";
+import { useVideoPlayback } from "../../hooks/gallery/useVideoPlayback";
+import { useViewerTransition } from "../../hooks/gallery/useViewerTransition";
+import { useBackPress } from "../../hooks/useBackPress";
+import { useMediaItem } from "../../hooks/useMediaItem";
+import { MascotSheet } from "../common/MascotSheet";
+import { Screen } from "../common/Screen";
+import { MediaPager } from "./MediaPager";
+import { styles } from "./Viewer.styles";
+import { ViewerControls } from "./ViewerControls";
+import { ViewerStage } from "./ViewerStage";
+
+export function Viewer({ initialItemId, tab, tileFrame, onClosed, onOpenCamera, onEdit }) {
+  const { t } = useTranslation();
+  const itemIds = useInitialTabItemIds(tab);
+  const [index, setIndex] = useState(() => itemIds.indexOf(initialItemId));
+  const item = useMediaItem(itemIds[index]);
+  const playback = useVideoPlayback(item.id);
+  const star = useStarToggle(item);
+  const transition = useViewerTransition(onClosed);
+  useBackPress(transition.closeViewer, useIsFocused());
+
+  return (
+    <Screen
+      style={styles.screen}
+      background={
+        <ViewerStage
+          item={item}
+          tileFrame={item.id === initialItemId ? tileFrame : undefined}
+          transition={transition}
+        >
+          <MediaPager
+            itemIds={itemIds}
+            index={index}
+            player={playback.player}
+            onIndexChange={setIndex}
+          />
+        </ViewerStage>
+      }
+      overlay={
+        star.hasFailed && (
+          <MascotSheet
+            title={t("gallery.starFailed")}
+            action={{ icon: "refresh", label: t("common.tryAgain"), onPress: star.dismissFailure }}
+            onDismiss={star.dismissFailure}
+          />
+        )
+      }
+    >
+      <Animated.View style={[styles.controls, transition.fadeStyle]}>
+        <ViewerControls
+          item={item}
+          playback={playback}
+          onBack={transition.closeViewer}
+          onOpenCamera={onOpenCamera}
+          onToggleStar={star.toggleStar}
+          onEdit={() => onEdit(item)}
+        />
+      </Animated.View>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { formatDay } from "../../utils/formatDay";
+import { ActionButton } from "../common/ActionButton";
+import { IconButton } from "../common/IconButton";
+import { ProgressBar } from "../common/ProgressBar";
+import { Text } from "../common/Text";
+import { StarButton } from "./StarButton";
+import { styles } from "./ViewerControls.styles";
+
+export function ViewerControls({ item, playback, onBack, onOpenCamera, onToggleStar, onEdit }) {
+  const { t } = useTranslation();
+  const isVideo = item.kind === "video";
+  const playbackAction = playback.player.isPlaying ? "pause" : "play";
+
+  return (
+    <>
+      <View style={styles.header}>
+        <IconButton icon="arrow-back" tone="overlay" label={t("common.back")} onPress={onBack} />
+        <View style={styles.day}>
+          <Text role="heading" variant="subheading" align="center">
+            {formatDay(item.createdAt, t)}
+          </Text>
+        </View>
+        <IconButton
+          icon="camera"
+          tone="overlay"
+          label={t("common.camera")}
+          onPress={onOpenCamera}
+        />
+      </View>
+      <View style={styles.footer}>
+        {isVideo && (
+          <View key={item.id} style={styles.progress}>
+            <ProgressBar label={t("gallery.videoProgress")} progress={playback.progress} />
+          </View>
+        )}
+        <View style={styles.actions}>
+          <StarButton key={item.id} isStarred={item.starred} onPress={onToggleStar} />
+          {isVideo ? (
+            <ActionButton
+              icon={playbackAction}
+              tone="success"
+              label={t(`gallery.${playbackAction}`)}
+              style={styles.mainAction}
+              onPress={playback.togglePlayback}
+            />
+          ) : (
+            <ActionButton
+              picture="artist-palette"
+              tone="violet"
+              label={t("gallery.edit")}
+              style={styles.mainAction}
+              onPress={onEdit}
+            />
+          )}
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, sizes, spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: "box-none",
+  },
+  day: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.overlay,
+  },
+  footer: {
+    width: "100%",
+    maxWidth: sizes.maxDialogWidth,
+    alignSelf: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.md,
+    pointerEvents: "box-none",
+  },
+  progress: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.overlay },
+  actions: {
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: spacing.lg,
+    pointerEvents: "box-none",
+  },
+  mainAction: { minWidth: 160 },
+});
