@@ -4,6 +4,7 @@ import sharp from "sharp";
 
 const OUTPUT_DIRECTORY = new URL("../assets/images/", import.meta.url);
 const ICON_SIZE_PX = 1024;
+const MASCOT_SIZE_PX = 960;
 // Android may mask an adaptive icon to its central 66 of 108 dp.
 const ADAPTIVE_MASCOT_SIZE_PX = 620;
 
@@ -25,7 +26,7 @@ const sky = await renderSvg("nightSky", ICON_SIZE_PX);
 const transparentSquare = {
   create: { width: ICON_SIZE_PX, height: ICON_SIZE_PX, channels: 4, background: "#00000000" },
 };
-const mascot = await renderSvg("mascot", ICON_SIZE_PX);
+const mascot = await renderSvg("mascot", MASCOT_SIZE_PX);
 const adaptiveMascot = await renderSvg("mascot", ADAPTIVE_MASCOT_SIZE_PX);
 const monochromeMascot = await renderSvg("mascotMonochrome", ADAPTIVE_MASCOT_SIZE_PX);
 
@@ -34,4 +35,4 @@ await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 await writeIcon("icon", centerImage(sky, mascot).removeAlpha());
 await writeIcon("adaptive-icon", centerImage(sky, adaptiveMascot));
 await writeIcon("adaptive-icon-monochrome", centerImage(transparentSquare, monochromeMascot));
-await writeIcon("splash-icon", sharp(mascot));
+await writeIcon("splash-icon", centerImage(transparentSquare, mascot));

@@ -47,8 +47,8 @@ function createOutlineMask(artwork) {
     (image) => image.blur({ sigma: 9, minAmplitude: 0.01, precision: "float" }),
     (image) => image.threshold(10),
     // A steep ramp on a second blur smooths and anti-aliases the edge.
-    (image) => image.blur({ sigma: 5, minAmplitude: 0.01, precision: "float" }),
-    (image) => image.linear(9, -8 * 128),
+    (image) => image.blur({ sigma: 8, minAmplitude: 0.01, precision: "float" }),
+    (image) => image.linear(14, -13 * 128),
   ]);
 }
 

@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
+import { BlendMode, FilterMode, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
 import { findFilter } from "./filterCatalog";
 import { createGradientShader } from "./gradient";
 
@@ -29,7 +29,7 @@ function createPhotoShader(photo, gradient, cropRect) {
     start: getPointInRect(cropRect, gradient.start),
     end: getPointInRect(cropRect, gradient.end),
   });
-  const blendShader = Skia.Shader.MakeBlend(gradient.blendMode, photoShader, gradientShader);
+  const blendShader = Skia.Shader.MakeBlend(BlendMode.HardLight, photoShader, gradientShader);
   photoShader.dispose();
   gradientShader.dispose();
   return blendShader;

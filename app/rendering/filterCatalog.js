@@ -1,5 +1,3 @@
-import { BlendMode } from "@shopify/react-native-skia";
-
 // Rec. 709 weights of red, green and blue.
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const ALPHA_ROW = [0, 0, 0, 1, 0];
@@ -19,75 +17,75 @@ function createColorMatrix({ saturation, gains = [1, 1, 1], offsets = [0, 0, 0] 
   return [...colorRows, ...ALPHA_ROW];
 }
 
-// A `gradient` is blended over the photo before `matrix` applies. Its `start` and `end` are
-// fractions of the photo's size.
+// Gradient end points, as fractions of the photo's size.
+const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+const VERTICAL = { start: { x: 0, y: 0 }, end: { x: 0, y: 1 } };
+const DIAGONAL = { start: { x: 0.1, y: 0.05 }, end: { x: 0.9, y: 0.95 } };
+
+// A `gradient` is blended over the photo as hard light, before `matrix` applies. Each is weakest
+// in the middle, where faces usually are.
 const FILTERS = [
   {
     id: "sunny",
     matrix: createColorMatrix({
-      saturation: 1.1,
-      gains: [1.1, 1.06, 0.74],
-      offsets: [0.07, 0.04, 0],
+      saturation: 1.3,
+      gains: [1.16, 1.14, 0.92],
+      offsets: [0.1, 0.03, -0.02],
     }),
   },
   {
     id: "candy",
     matrix: createColorMatrix({
-      saturation: 1,
-      gains: [0.98, 0.84, 0.9],
-      offsets: [0.2, 0.04, 0.17],
+      saturation: 1.15,
+      gains: [1.02, 0.94, 0.94],
+      offsets: [0.19, 0, 0.16],
     }),
   },
   {
     id: "ocean",
     matrix: createColorMatrix({
-      saturation: 1.35,
-      gains: [0.82, 0.96, 0.98],
-      offsets: [-0.05, 0.07, 0.19],
+      saturation: 1.5,
+      gains: [0.92, 1, 1.02],
+      offsets: [-0.07, 0.06, 0.18],
     }),
   },
   {
     id: "rainbow",
     gradient: {
-      blendMode: BlendMode.HardLight,
-      colors: ["#FF3B5C55", "#FF9F1C55", "#FFE94A55", "#3DDC6E55", "#2FA8FF55", "#A24BFF55"],
-      start: { x: 0.15, y: 0.05 },
-      end: { x: 0.85, y: 0.95 },
+      ...DIAGONAL,
+      colors: ["#FF4D7988", "#FF9F3D66", "#FFE96A38", "#5CF0A030", "#3DB4FF66", "#B266FF99"],
     },
-    matrix: createColorMatrix({ saturation: 1.2 }),
+    matrix: createColorMatrix({ saturation: 1.25, gains: [1.06, 1.06, 1.06] }),
   },
   {
     id: "pop",
+    gradient: { ...HORIZONTAL, colors: ["#FF2E9E99", "#FF7AC818", "#5CD6FF18", "#00C8FF99"] },
     matrix: createColorMatrix({
-      saturation: 1.7,
-      gains: [1.35, 1.35, 1.35],
-      offsets: [-0.14, -0.13, -0.11],
+      saturation: 1.45,
+      gains: [1.22, 1.22, 1.22],
+      offsets: [-0.1, -0.1, -0.08],
     }),
   },
   {
     id: "minty",
-    matrix: createColorMatrix({
-      saturation: 1.3,
-      gains: [0.84, 0.84, 0.8],
-      offsets: [0, 0.2, 0.15],
-    }),
+    gradient: { ...HORIZONTAL, colors: ["#5CF5B888", "#8CFFD614", "#8CFFD614", "#5CF5B888"] },
+    matrix: createColorMatrix({ saturation: 1.15, offsets: [0, 0.04, 0.03] }),
   },
   {
     id: "sunset",
-    gradient: {
-      blendMode: BlendMode.HardLight,
-      colors: ["#F0306E77", "#FF6A3D55", "#FF8A1E88"],
-      start: { x: 0, y: 0 },
-      end: { x: 0, y: 1 },
-    },
-    matrix: createColorMatrix({ saturation: 1, offsets: [-0.02, -0.02, 0] }),
+    gradient: { ...VERTICAL, colors: ["#FF4F7B77", "#FF8A4D44", "#FF9F1E88"] },
+    matrix: createColorMatrix({
+      saturation: 1.05,
+      gains: [1.12, 1.1, 1.05],
+      offsets: [-0.07, -0.04, 0],
+    }),
   },
   {
     id: "galaxy",
     matrix: createColorMatrix({
-      saturation: 0.35,
-      gains: [1, 1.1, 0.74],
-      offsets: [0.04, -0.15, 0.36],
+      saturation: 0.6,
+      gains: [1.05, 1.14, 0.74],
+      offsets: [0.03, -0.14, 0.36],
     }),
   },
 ];

@@ -51,15 +51,25 @@ const EGG = {
   ],
 };
 
+const WINGS_PATH =
+  "M0 1L-6-3.4Q-11-2-14 4Q-11 2.6-8.6 4.4Q-5.6 3-2 6H2Q5.6 3 8.6 4.4Q11 2.6 14 4Q11-1.4 6-2.4Z";
+const BODY_PATH = [
+  createEllipsePath(0, 3.4, 2.6, 4.2),
+  createEllipsePath(0.6, -3.4, 3.1),
+  "M-1.6-2.6Q-3-6-5.6-8.4Q-1.6-8.4 1.6-6.2Z",
+].join("");
+const BEAK_PATH = "M2.8-5.2Q7-6 10.4-5Q7-2.6 2.6-1.8Z";
+
 const PTEROSAUR = {
-  path: "M-2 0Q-6-3-13-1Q-8-9-3-7L1-2L3-3.4L.6-7L5.4-4.8L12-2L5-1.6L3 .6Q8 2 9 8Q4 3.6-1 3L-6 4.4Z",
-  fill: "#8A63E8",
-  stroke: "#8A63E8",
-  strokeWidth: 0.6,
   children: [
-    { path: "M-2.6-1Q-6-3.6-11-2.4Q-7.4-7.4-3.4-6L-.4-1.8Z", fill: "#BFA3FF" },
-    { path: createEllipsePath(5, -3.4, 0.75), fill: "#FFFFFF" },
-    { path: createEllipsePath(5.2, -3.4, 0.4), fill: "#2B1B57" },
+    { path: WINGS_PATH + BODY_PATH + BEAK_PATH, stroke: "#FFFFFF", strokeWidth: 1.5 },
+    { path: WINGS_PATH, fill: createVerticalGradient(["#A583FA", "#E0B8FF"], -3, 5) },
+    { path: "M-8.4 3.6L-6-2.8L0 1.6L6-1.8L8.4 3.6", stroke: "#8A63E8", strokeWidth: 0.5 },
+    { path: BODY_PATH, fill: createVerticalGradient(["#9D7AF5", "#7450DB"], -8, 8) },
+    { path: BEAK_PATH, fill: "#FFC13D" },
+    { path: createEllipsePath(0.2, 4.2, 1.4, 2.5), fill: "#E9DAFF" },
+    { path: createEllipsePath(0.9, -4, 1.15), fill: "#FFFFFF" },
+    { path: createEllipsePath(1.2, -4, 0.65), fill: "#2B1B57" },
   ],
 };
 
@@ -122,7 +132,7 @@ export function createDinosaursFrame(size) {
     ...createFootprints(size),
     { ...createFrond("#17925F"), x: width + 1, y: -2, rotationDeg: 205, isMirrored: true },
     { ...createFrond("#5CC653"), x: width + 2, y: -1, rotationDeg: 238 },
-    { ...PTEROSAUR, x: 18, y: 14, rotationDeg: -6, scale: 1.15 },
+    { ...PTEROSAUR, x: 17, y: 12, rotationDeg: -16, scale: 1.05 },
     { ...VOLCANO, x: width - 9, y: height - 9 },
     { stickerId: "palm-tree", x: 8, y: height - 27, edgeLength: 32, rotationDeg: 5 },
     ...createGround(size),

@@ -14,13 +14,13 @@ const RED_BLOSSOM = createBlossom({ petalColor: "#FF5F6D", shadeColor: "#D62F57"
 const ORANGE_BLOSSOM = createBlossom({ petalColor: "#FFAE34", shadeColor: "#F07A1A" });
 
 const VINE = {
-  path: "M-20 0Q0 26 20 0",
+  path: "M-20 0Q0 20 20 0",
   stroke: "#7A9A2E",
   strokeWidth: 1,
   children: listSteps(0.2, 0.8, 0.1).map((progress, index) => ({
     ...getCyclicValue(FRONT_LEAVES, index),
     x: 40 * progress - 20,
-    y: 52 * progress * (1 - progress),
+    y: 40 * progress * (1 - progress),
     rotationDeg: 140 - 100 * progress + getCyclicValue([55, -55], index),
     scale: 0.48,
   })),

@@ -78,6 +78,7 @@ function createConfetti(size) {
     ...point,
     path: getCyclicValue(CONFETTI_PATHS, index),
     fill: getCyclicValue(COLORS, index),
+    scale: 1.25,
   }));
 }
 

@@ -45,12 +45,13 @@ function createPendant({ motif, x, length }) {
   };
 }
 
-function createCloudRow({ width, height }) {
-  return listSteps(2, width - 2, 17).map((x, index) => ({
+function createCloudRow({ width }, { y, spacing, fill }) {
+  return listSteps(2, width - 2, spacing).map((x, index) => ({
     ...CLOUD,
+    fill,
     x,
-    y: height - getNoise(index, 1, 3),
-    scale: getNoise(index + 20, 0.85, 1.05),
+    y: y + getNoise(index, -0.8, 0.8),
+    scale: getNoise(index + 20, 0.85, 1),
     isMirrored: index % 2 === 1,
   }));
 }
@@ -72,8 +73,9 @@ export function createRainbowFrame(size) {
     { ...CLOUD, x: 12, y: 9, scale: 1.05 },
     { stickerId: "sun-with-face", x: width - 13, y: 13, edgeLength: 29, rotationDeg: 10 },
     { ...CLOUD, x: width - 5, y: 25, scale: 0.62 },
-    { stickerId: "rainbow", x: width - 14, y: height - 18, edgeLength: 37 },
-    { stickerId: "unicorn", x: 14, y: height - 19, edgeLength: 33, isMirrored: true },
-    ...createCloudRow(size),
+    { stickerId: "rainbow", x: width - 14, y: height - 20, edgeLength: 37 },
+    ...createCloudRow(size, { y: height - 6.5, spacing: 13, fill: "#E6DEFF" }),
+    { stickerId: "unicorn", x: 14, y: height - 17.5, edgeLength: 33, isMirrored: true },
+    ...createCloudRow(size, { y: height - 1.5, spacing: 17, fill: "#FFFFFF" }),
   ];
 }

@@ -55,8 +55,8 @@ function createIcicles({ width }) {
   return listSteps(2, width - 2, 4.2).map((x, index) => ({
     ...ICICLE,
     x,
-    y: 4,
-    scale: getCyclicValue([1.15, 0.7, 0.95, 0.6], index) * getNoise(index, 0.85, 1.15),
+    y: 6.5,
+    scale: getCyclicValue([1, 0.62, 0.85, 0.55], index) * getNoise(index, 0.85, 1.15),
   }));
 }
 
@@ -87,6 +87,10 @@ export function createSnowFrame(size) {
     { path: windowPath, stroke: "#FFFFFF", strokeWidth: 0.8 },
     ...createSnowfall(size),
     ...createIcicles(size),
+    {
+      path: createWavePath(size, { y: 7.8, baseY: 0, amplitude: -0.8, spacing: 7 }),
+      fill: "#C4E6FD",
+    },
     { path: createWavePath(size, { y: 5, baseY: 0, amplitude: -1, spacing: 7 }), fill: "#FFFFFF" },
     {
       path: createWavePath(size, { y: height - 11, baseY: height, amplitude: 2, spacing: 32 }),
