@@ -23,12 +23,6 @@ body {
   scrollbar-width: none;
 }
 
-/* Gesture Handler sets `touch-action: none` inline, which stops a list of controls from scrolling. */
-[role="button"],
-[role="checkbox"],
-[role="link"],
-[role="radio"],
-[role="switch"],
-[role="tab"] {
-  touch-action: pan-x pan-y !important;
+img {
+  -webkit-user-drag: none;
 }

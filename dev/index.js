@@ -1,6 +1,7 @@
 import "./ignorePlaybackRejections";
 import "@expo/metro-runtime";
 import "./global.css";
+import { logError } from "../app/utils/logError";
 import { applyThemeVariables } from "./pageTheme";
 import { getScenario, loadScenario } from "./scenario/scenarioStore";
 import { startApp } from "./startApp";
@@ -20,5 +21,5 @@ async function startPreview() {
 
 startPreview().catch((error) => {
   document.body.textContent = `The preview failed to start. ${error.message}`;
-  throw error;
+  logError(error);
 });

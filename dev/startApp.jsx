@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { Asset } from "expo-asset";
 import { loadScaledFonts } from "./pageTheme";
 import { getScenario, updateScenario, useScenario } from "./scenario/scenarioStore";
+import { enableMouseScrolling, enableTouchScrolling } from "./scrolling";
 import { prepareStorage } from "./seed/prepareStorage";
 import { createPreviewServices } from "./services/createPreviewServices";
 import { getDeviceEvents, useDeviceEvents } from "./services/deviceEvents";
@@ -29,6 +30,8 @@ export async function startApp() {
   // Skia reads the CanvasKit global on import, so the app cannot be imported before it has loaded.
   const { App } = await import("../app/App");
   const services = createPreviewServices();
+  enableTouchScrolling();
+  enableMouseScrolling();
 
   performance.mark("app-launch");
   registerRootComponent(() => (

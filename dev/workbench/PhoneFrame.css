@@ -67,6 +67,26 @@
   font: 20px var(--display);
 }
 
+.phone-status-bar {
+  position: absolute;
+  inset: 16px 48px auto 54px;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  color: var(--white);
+  font: 16px var(--bodyStrong);
+  pointer-events: none;
+}
+
+.phone-battery {
+  width: 21px;
+  height: 9px;
+  border-radius: 2px;
+  outline: 1px solid color-mix(in srgb, currentColor 50%, transparent);
+  outline-offset: 1px;
+  background: currentColor;
+}
+
 .phone-cutout,
 .phone-home-indicator {
   position: absolute;

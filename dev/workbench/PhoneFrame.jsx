@@ -32,6 +32,10 @@ export function PhoneFrame({ children }) {
         <div className="phone-screen">
           {children}
           {appState !== "active" && <p className="phone-cover">Glowbug is in the background</p>}
+          <div className="phone-status-bar" aria-hidden>
+            9:41
+            <span className="phone-battery" />
+          </div>
           <div className="phone-cutout" />
           <div className="phone-home-indicator" />
         </div>

@@ -11,7 +11,7 @@ export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, 
     <fieldset className="panel" aria-label="Scenarios" disabled={isDisabled}>
       <header>
         <h1>Glowbug</h1>
-        <p>The phone app, with a simulated camera. Hold the gear to reach the parent area.</p>
+        <p>The camera is simulated. Hold the gear for the parent area.</p>
       </header>
 
       {PANEL_GROUPS.map(({ title, rows }) => (
