@@ -1,4 +1,4 @@
-import { serializeScenario } from "../../../dev/scenario/scenarioSchema";
+import { parseScenario, serializeScenario } from "../../../dev/scenario/scenarioSchema";
 
 const TEST_SCENARIO = { frame: false, insets: true, scene: "dogs" };
 const LAUNCH_TIMEOUT_MS = 60_000;
@@ -9,7 +9,10 @@ function waitForLaunch(page) {
 
 /** Opens the app with the parameters in `scenario`, and waits until its splash screen hides. */
 export async function openApp(page, scenario = {}) {
-  await page.goto(`/${serializeScenario({ ...TEST_SCENARIO, ...scenario })}`);
+  const query = serializeScenario({ ...TEST_SCENARIO, ...scenario });
+  // An invalid value throws here, instead of causing a launch timeout.
+  parseScenario(query);
+  await page.goto(`/${query}`);
   await waitForLaunch(page);
 }
 
