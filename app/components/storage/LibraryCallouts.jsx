@@ -1,3 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useMediaStore, useSettingsStore } from "../../context/AppContext";
+import { useLowSpace } from "../../hooks/useLowSpace";
+import { selectBursts, selectUnsavedFavouriteIds } from "../../stores/librarySelectors";
+import { colors } from "../../theme";
+import { RETENTION_DAYS, sumBytes } from "../../utils/cleanup";
+import { formatBytes } from "../../utils/format";
+import { Callout } from "../parent/Callout";
+
+const MIN_BURST_PHOTOS_FOR_CALLOUT = 20;
+
+/** The parent home's cards about the gallery, the most urgent first. */
 export function LibraryCallouts() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLowOnSpace = useLowSpace();
+  const unseenCleanupCount = useSettingsStore((state) => state.settings.unseenCleanupCount);
+  const unsavedFavouriteCount = useMediaStore(selectUnsavedFavouriteIds).length;
+  const burstPhotos = useMediaStore(selectBursts).flatMap((burst) => burst.photos);
+
+  const createLink = (calloutName, routeName) => ({
+    label: t(`storage.callouts.${calloutName}.action`),
+    tone: "secondary",
+    onPress: () => navigation.navigate(routeName),
+  });
+
+  return (
+    <>
+      {isLowOnSpace && (
+        <Callout
+          icon="warning"
+          color={colors.danger}
+          title={t("storage.lowSpace.title")}
+          message={t("storage.callouts.lowSpace.message")}
+          action={createLink("lowSpace", "Storage")}
+        />
+      )}
+      {unseenCleanupCount > 0 && (
+        <Callout
+          icon="sparkles"
+          color={colors.blue}
+          title={t("storage.cleanup.resultTitle", { count: unseenCleanupCount })}
+          message={t("storage.callouts.cleanup.message", { dayCount: RETENTION_DAYS })}
+          action={createLink("cleanup", "RecentlyRemoved")}
+        />
+      )}
+      {unsavedFavouriteCount > 0 && (
+        <Callout
+          picture="glowing-star"
+          title={t("storage.callouts.favourites.title", { count: unsavedFavouriteCount })}
+          message={t("storage.callouts.favourites.message")}
+          action={{
+            label: t("storage.callouts.favourites.action"),
+            onPress: () => navigation.navigate("ManageMedia", { isReviewingFavourites: true }),
+          }}
+        />
+      )}
+      {burstPhotos.length >= MIN_BURST_PHOTOS_FOR_CALLOUT && (
+        <Callout
+          icon="albums"
+          color={colors.violet}
+          title={t("storage.callouts.bursts.title", { count: burstPhotos.length })}
+          message={t("storage.callouts.bursts.message", {
+            size: formatBytes(sumBytes(burstPhotos)),
+          })}
+          action={createLink("bursts", "Bursts")}
+        />
+      )}
+    </>
+  );
 }

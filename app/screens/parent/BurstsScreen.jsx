@@ -1,8 +1,49 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ParentScreen } from "../../components/parent/ParentScreen";
+import { BurstList } from "../../components/manageMedia/BurstList";
+import { BurstReview } from "../../components/manageMedia/BurstReview";
+import { LibraryMessage } from "../../components/manageMedia/LibraryMessage";
+import { LibraryScreen } from "../../components/manageMedia/LibraryScreen";
+import { Snackbar } from "../../components/manageMedia/Snackbar";
+import { useMediaStore } from "../../context/AppContext";
+import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
+import { selectBursts } from "../../stores/librarySelectors";
+import { MAX_BURST_GAP_SEC, MIN_BURST_PHOTO_COUNT } from "../../utils/bursts";
 
 export function BurstsScreen() {
   const { t } = useTranslation();
+  const bursts = useMediaStore(selectBursts);
+  const [reviewedBurst, setReviewedBurst] = useState(null);
+  const snackbar = useSnackbar();
 
-  return <ParentScreen title={t("manageMedia.bursts.title")} />;
+  function handleRemoved(photos) {
+    setReviewedBurst(null);
+    snackbar.showRemoval(photos);
+  }
+
+  const review = reviewedBurst && (
+    <BurstReview
+      burst={reviewedBurst}
+      onRemoved={handleRemoved}
+      onClose={() => setReviewedBurst(null)}
+    />
+  );
+
+  return (
+    <LibraryScreen title={t("manageMedia.bursts.title")} isScrollable={false} overlay={review}>
+      {bursts.length > 0 ? (
+        <BurstList bursts={bursts} onReview={setReviewedBurst} />
+      ) : (
+        <LibraryMessage
+          pose="success"
+          title={t("manageMedia.bursts.emptyTitle")}
+          message={t("manageMedia.bursts.emptyMessage", {
+            photoCount: MIN_BURST_PHOTO_COUNT,
+            gapSec: MAX_BURST_GAP_SEC,
+          })}
+        />
+      )}
+      <Snackbar snackbar={snackbar} hasBottomInset />
+    </LibraryScreen>
+  );
 }

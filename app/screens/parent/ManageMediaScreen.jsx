@@ -1,8 +1,83 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ParentScreen } from "../../components/parent/ParentScreen";
+import { BurstsLink } from "../../components/manageMedia/BurstsLink";
+import { DeleteSheet } from "../../components/manageMedia/DeleteSheet";
+import { ManageMediaToolbar } from "../../components/manageMedia/ManageMediaToolbar";
+import { MediaFilterControl } from "../../components/manageMedia/MediaFilterControl";
+import { SaveSheet } from "../../components/manageMedia/SaveSheet";
+import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
+import { useMediaStore } from "../../context/AppContext";
+import { useSaveToPhotos } from "../../hooks/manageMedia/useSaveToPhotos";
+import { useSelection } from "../../hooks/manageMedia/useSelection";
+import { useShareItem } from "../../hooks/manageMedia/useShareItem";
+import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
+import { selectUnsavedFavouriteIds, selectUnsavedIds } from "../../stores/librarySelectors";
+import { selectActiveIds, selectStarredIds } from "../../stores/mediaSelectors";
+import { colors } from "../../theme";
+import { isUnsaved } from "../../utils/mediaItems";
 
-export function ManageMediaScreen() {
+const ID_SELECTORS_BY_FILTER = {
+  all: selectActiveIds,
+  favourites: selectStarredIds,
+  unsaved: selectUnsavedIds,
+};
+
+/** The `isReviewingFavourites` parameter opens the screen with the unsaved favourites selected. */
+export function ManageMediaScreen({ route }) {
   const { t } = useTranslation();
+  const isReviewingFavourites = route.params?.isReviewingFavourites;
+  const [filter, setFilter] = useState(isReviewingFavourites ? "favourites" : "all");
+  const [itemsToDelete, setItemsToDelete] = useState(null);
+  const ids = useMediaStore(ID_SELECTORS_BY_FILTER[filter]);
+  const isGalleryEmpty = useMediaStore((state) => selectActiveIds(state).length === 0);
+  const unsavedFavouriteIds = useMediaStore(selectUnsavedFavouriteIds);
+  const initialIds = isReviewingFavourites ? unsavedFavouriteIds : [];
+  const { selection, getSelectedItems } = useSelection(ids, initialIds);
+  const saveFlow = useSaveToPhotos(selection);
+  const snackbar = useSnackbar();
+  const shareItem = useShareItem(snackbar);
 
-  return <ParentScreen title={t("manageMedia.title")} />;
+  const emptyFilter = isGalleryEmpty ? "all" : filter;
+  const savedBadge = {
+    icon: "checkmark-done",
+    color: colors.success,
+    text: t("manageMedia.save.statuses.saved"),
+    description: t("manageMedia.save.savedDescription"),
+  };
+  const deleteSheet = itemsToDelete && (
+    <DeleteSheet items={itemsToDelete} snackbar={snackbar} onClose={() => setItemsToDelete(null)} />
+  );
+
+  return (
+    <SelectionScreen
+      title={t("manageMedia.title")}
+      ids={ids}
+      selection={selection}
+      gridKey={filter}
+      gridHeader={filter === "all" ? <BurstsLink /> : null}
+      getBadge={(item) => (isUnsaved(item) ? null : savedBadge)}
+      emptyState={{
+        pose: emptyFilter === "unsaved" ? "success" : "idle",
+        title: t(`manageMedia.filters.${emptyFilter}.emptyTitle`),
+        message: t(`manageMedia.filters.${emptyFilter}.emptyMessage`),
+      }}
+      snackbar={snackbar}
+      sheet={saveFlow.step ? <SaveSheet flow={saveFlow} /> : deleteSheet}
+      renderToolbar={(openPreview) => (
+        <ManageMediaToolbar
+          selection={selection}
+          onSave={() => saveFlow.requestSave(getSelectedItems())}
+          onPreview={openPreview}
+          onShare={() => shareItem(getSelectedItems())}
+          onDelete={() => setItemsToDelete(getSelectedItems())}
+        />
+      )}
+    >
+      <MediaFilterControl
+        filters={Object.keys(ID_SELECTORS_BY_FILTER)}
+        value={filter}
+        onChange={setFilter}
+      />
+    </SelectionScreen>
+  );
 }

@@ -1,8 +1,82 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ParentScreen } from "../../components/parent/ParentScreen";
+import { Text } from "../../components/common/Text";
+import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
+import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
+import { EraseSheet } from "../../components/storage/EraseSheet";
+import { RecentlyRemovedToolbar } from "../../components/storage/RecentlyRemovedToolbar";
+import { useMediaStore } from "../../context/AppContext";
+import { useSelection } from "../../hooks/manageMedia/useSelection";
+import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
+import { useClearCleanupNotice } from "../../hooks/storage/useClearCleanupNotice";
+import { useNowMs } from "../../hooks/storage/useNowMs";
+import { useRestore } from "../../hooks/storage/useRestore";
+import { selectRecentlyRemovedIds } from "../../stores/librarySelectors";
+import { colors } from "../../theme";
+import { getRetentionDaysLeft, RETENTION_DAYS } from "../../utils/cleanup";
 
 export function RecentlyRemovedScreen() {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const ids = useMediaStore(selectRecentlyRemovedIds);
+  const { selection, getSelectedItems } = useSelection(ids);
+  const [itemsToErase, setItemsToErase] = useState(null);
+  const snackbar = useSnackbar();
+  const { restoreItems, isRestoring, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
+  useClearCleanupNotice();
 
-  return <ParentScreen title={t("storage.removed.title")} />;
+  function getDaysLeftBadge(item) {
+    const count = getRetentionDaysLeft(item, nowMs);
+    return {
+      color: count <= 1 ? colors.dangerLight : colors.text,
+      text: t("storage.dayCount", { count }),
+      description: t("storage.removed.daysLeft", { count }),
+    };
+  }
+
+  function handleErased(text) {
+    setItemsToErase(null);
+    snackbar.showMessage({ text });
+  }
+
+  const eraseSheet = itemsToErase && (
+    <EraseSheet
+      items={itemsToErase}
+      onErased={handleErased}
+      onDismiss={() => setItemsToErase(null)}
+    />
+  );
+  const atRiskSheet = atRiskItems.length > 0 && (
+    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
+  );
+
+  return (
+    <SelectionScreen
+      title={t("storage.removed.title")}
+      ids={ids}
+      selection={selection}
+      gridHeader={
+        <Text variant="caption" color={colors.textMuted}>
+          {t("storage.removed.explanation")}
+        </Text>
+      }
+      getBadge={getDaysLeftBadge}
+      emptyState={{
+        pose: "inactive",
+        title: t("storage.removed.emptyTitle"),
+        message: t("storage.removed.emptyMessage", { dayCount: RETENTION_DAYS }),
+      }}
+      snackbar={snackbar}
+      sheet={eraseSheet || atRiskSheet}
+      renderToolbar={(openPreview) => (
+        <RecentlyRemovedToolbar
+          selection={selection}
+          isRestoring={isRestoring}
+          onRestore={() => restoreItems(getSelectedItems())}
+          onPreview={openPreview}
+          onErase={() => setItemsToErase(getSelectedItems())}
+        />
+      )}
+    />
+  );
 }

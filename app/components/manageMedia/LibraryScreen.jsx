@@ -1,0 +1,18 @@
+import { useMediaStore } from "../../context/AppContext";
+import { useLoadFailure } from "../../hooks/manageMedia/useLoadFailure";
+import { LoadingIndicator } from "../common/LoadingIndicator";
+import { ParentScreen } from "../parent/ParentScreen";
+import { LibraryMessage } from "./LibraryMessage";
+
+/** A ParentScreen that shows its `children` once the media records have loaded. */
+export function LibraryScreen({ title, ...screenProps }) {
+  const isReady = useMediaStore((state) => state.status === "ready");
+  const loadFailure = useLoadFailure();
+  if (isReady) return <ParentScreen title={title} {...screenProps} />;
+
+  return (
+    <ParentScreen title={title} isScrollable={false}>
+      {loadFailure ? <LibraryMessage pose="error" {...loadFailure} /> : <LoadingIndicator />}
+    </ParentScreen>
+  );
+}

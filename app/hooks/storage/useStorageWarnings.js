@@ -1,0 +1,9 @@
+import { useMediaStore, useSettingsStore } from "../../context/AppContext";
+import { selectStorageUsage } from "../../stores/librarySelectors";
+import { listStorageWarnings } from "../../utils/storageUsage";
+
+export function useStorageWarnings() {
+  const usage = useMediaStore(selectStorageUsage);
+  const settings = useSettingsStore((state) => state.settings);
+  return listStorageWarnings(usage, settings);
+}
