@@ -21,5 +21,6 @@ async function startPreview() {
 
 startPreview().catch((error) => {
   document.body.textContent = `The preview failed to start. ${error.message}`;
+  document.body.dataset.launchError = error.stack;
   logError(error);
 });

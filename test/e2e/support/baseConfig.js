@@ -4,6 +4,25 @@ import path from "node:path";
 const ROOT_DIRECTORY = path.resolve(__dirname, "../../..");
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // Each browser context would render these hidden pages, at a cost of 1 s of CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's own, so it repeats the entries that stop background requests.
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
+
+const CHROMIUM_ARGUMENTS = [
+  // The page is composited in software. Only Skia's WebGL runs on the slower SwiftShader emulator.
+  "--disable-gpu",
+  "--enable-unsafe-swiftshader",
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+];
+
 const port = process.env.PORT ?? "8090";
 const runningServerUrl = process.env.PREVIEW_URL;
 
@@ -44,13 +63,7 @@ export const baseConfig = {
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      // Skia needs WebGL, which SwiftShader emulates. The rest of the page is cheaper in software.
-      args: [
-        "--use-angle=swiftshader",
-        "--enable-unsafe-swiftshader",
-        "--disable-gpu-compositing",
-        "--disable-accelerated-2d-canvas",
-      ],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
 };
