@@ -33,7 +33,8 @@ const scenarioSchema = v.object({
 
   frame: v.optional(booleanSchema, true),
   insets: v.optional(booleanSchema, false),
-  platform: v.optional(v.picklist(["ios", "android"]), "ios"),
+  // Not "platform", which the Expo development server reserves.
+  os: v.optional(v.picklist(["ios", "android"]), "ios"),
   textScale: v.optional(v.pipe(numberSchema, v.minValue(0.5)), 1),
   usageUrl: v.optional(v.union([v.literal("none"), v.pipe(v.string(), v.url())])),
 

@@ -16,7 +16,7 @@ export function pressBack() {
 
 export function createSystem() {
   return {
-    platform: getScenario().platform,
+    platform: getScenario().os,
     appVersion: packageJson.version,
     supportEmail: "support@glowbug.example",
     SafeAreaProvider: SimulatedSafeAreaProvider,

@@ -1,9 +1,18 @@
 import "./SystemUi.css";
+import { updateScenario, useScenario } from "../scenario/scenarioStore";
 import { useSystemUi } from "./systemUiStore";
+
+const BACKGROUND_DIALOG = {
+  title: "Glowbug is in the background",
+  actions: ["Back to Glowbug"],
+  onAction: () => updateScenario({ appState: "active" }),
+};
 
 /** Draws the operating system's dialogs and notes over the app. */
 export function SystemUi() {
-  const { dialog, note } = useSystemUi();
+  const { dialog: requestedDialog, note } = useSystemUi();
+  const isInBackground = useScenario(({ appState }) => appState === "background");
+  const dialog = requestedDialog ?? (isInBackground ? BACKGROUND_DIALOG : null);
 
   return (
     <>

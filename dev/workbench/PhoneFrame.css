@@ -57,16 +57,6 @@
   border: 0;
 }
 
-.phone-cover {
-  position: absolute;
-  inset: 0;
-  display: grid;
-  place-items: center;
-  margin: 0;
-  background: var(--scrimStrong);
-  font: 20px var(--display);
-}
-
 .phone-status-bar {
   position: absolute;
   inset: 16px 48px auto 54px;

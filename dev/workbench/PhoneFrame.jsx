@@ -13,7 +13,7 @@ const PHONE_SIZE = {
 const RESERVED_SIZE = { width: 600, height: 32 };
 
 export function PhoneFrame({ children }) {
-  const { platform, rotation, appState } = useScenario();
+  const { os, rotation } = useScenario();
   const windowSize = useWindowDimensions();
   const bounds = rotateSize(PHONE_SIZE, rotation);
   const scale = Math.min(
@@ -26,12 +26,11 @@ export function PhoneFrame({ children }) {
   return (
     <div className="phone-bounds" style={{ width: bounds.width * scale }}>
       <div
-        className={`phone ${platform}`}
+        className={`phone ${os}`}
         style={{ ...SCREEN_SIZE, padding: BEZEL_PX, scale, rotate: `${shortestRotation}deg` }}
       >
         <div className="phone-screen">
           {children}
-          {appState !== "active" && <p className="phone-cover">Glowbug is in the background</p>}
           <div className="phone-status-bar" aria-hidden>
             9:41
             <span className="phone-battery" />

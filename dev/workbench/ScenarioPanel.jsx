@@ -7,6 +7,17 @@ export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, 
   const scenario = useScenario();
   const lastEvent = deviceEvents.at(-1);
 
+  function applyChanges(changes, readOn) {
+    if (readOn === "launch") {
+      onRelaunch(changes);
+    } else if (readOn === "resume") {
+      onChange({ ...changes, appState: "background" });
+      onChange({ appState: "active" });
+    } else {
+      onChange(changes);
+    }
+  }
+
   return (
     <fieldset className="panel" aria-label="Scenarios" disabled={isDisabled}>
       <header>
@@ -17,19 +28,19 @@ export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, 
       {PANEL_GROUPS.map(({ title, rows }) => (
         <section key={title}>
           <h2>{title}</h2>
-          {rows.map(({ needsRelaunch, ...row }) => (
+          {rows.map(({ readOn, ...row }) => (
             <OptionRow
               key={row.name}
               {...row}
               value={scenario[row.name]}
-              onSelect={(value) => (needsRelaunch ? onRelaunch : onChange)({ [row.name]: value })}
+              onSelect={(value) => applyChanges({ [row.name]: value }, readOn)}
             />
           ))}
         </section>
       ))}
 
       <footer>
-        {scenario.platform === "android" && <button onClick={onBackPress}>Android Back</button>}
+        {scenario.os === "android" && <button onClick={onBackPress}>Android Back</button>}
         <button onClick={() => onRelaunch({})}>Relaunch</button>
         <button onClick={() => window.location.assign("?reset=true")}>Reset everything</button>
       </footer>

@@ -12,7 +12,7 @@ const OPERATION_OPTIONS = [
   ["failing", "Failing"],
 ];
 
-/** The panel's rows. `needsRelaunch` marks a parameter that the app reads only at launch. */
+/** The panel's rows. `readOn` marks a parameter that the app reads only on launch or on resume. */
 export const PANEL_GROUPS = [
   {
     title: "Camera",
@@ -31,7 +31,7 @@ export const PANEL_GROUPS = [
           [90, "Right"],
         ],
       },
-      { name: "cameraStart", label: "Start", options: OPERATION_OPTIONS, needsRelaunch: true },
+      { name: "cameraStart", label: "Start", options: OPERATION_OPTIONS, readOn: "launch" },
     ],
   },
   {
@@ -45,7 +45,7 @@ export const PANEL_GROUPS = [
           [24, "24 items"],
           [5000, "5,000"],
         ],
-        needsRelaunch: true,
+        readOn: "launch",
       },
       {
         name: "freeMb",
@@ -61,22 +61,32 @@ export const PANEL_GROUPS = [
   {
     title: "Permissions",
     rows: [
-      { name: "cameraPermission", label: "Camera", options: PERMISSION_OPTIONS },
-      { name: "microphonePermission", label: "Microphone", options: PERMISSION_OPTIONS },
-      { name: "photoLibraryPermission", label: "Add to Photos", options: PERMISSION_OPTIONS },
+      { name: "cameraPermission", label: "Camera", options: PERMISSION_OPTIONS, readOn: "resume" },
+      {
+        name: "microphonePermission",
+        label: "Microphone",
+        options: PERMISSION_OPTIONS,
+        readOn: "resume",
+      },
+      {
+        name: "photoLibraryPermission",
+        label: "Add to Photos",
+        options: PERMISSION_OPTIONS,
+        readOn: "resume",
+      },
     ],
   },
   {
     title: "Phone",
     rows: [
       {
-        name: "platform",
+        name: "os",
         label: "Platform",
         options: [
           ["ios", "iOS"],
           ["android", "Android"],
         ],
-        needsRelaunch: true,
+        readOn: "launch",
       },
       {
         name: "textScale",
@@ -86,7 +96,7 @@ export const PANEL_GROUPS = [
           [1.5, "150%"],
           [2, "200%"],
         ],
-        needsRelaunch: true,
+        readOn: "launch",
       },
       {
         name: "offline",

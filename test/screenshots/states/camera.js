@@ -45,7 +45,10 @@ export const states = [
     prepare: (page) => expect(page.getByText("Try again")).toBeVisible(),
   },
   { name: "camera-permission", scenario: { cameraPermission: "undetermined" } },
-  { name: "camera-permission-denied", scenario: { cameraPermission: "denied", platform: "android", items: 6 } },
+  {
+    name: "camera-permission-denied",
+    scenario: { cameraPermission: "denied", os: "android", items: 6 },
+  },
   { name: "camera-low-space", scenario: { freeMb: 120 } },
   {
     name: "camera-write-failed",
@@ -62,7 +65,8 @@ export const states = [
       await page.clock.install();
       await page.reload();
       await waitForCamera(page);
-      for (let elapsedSec = 0; elapsedSec < 120; elapsedSec += 1) await page.clock.fastForward(1000);
+      for (let elapsedSec = 0; elapsedSec < 120; elapsedSec += 1)
+        await page.clock.fastForward(1000);
       await expect(page.getByRole("button", { name: "Start my turn" })).toBeEnabled();
     },
   },
