@@ -6,10 +6,20 @@ import { Gate } from "../components/gate/Gate";
 import { SessionExpiredContext } from "../context/SessionExpiredContext";
 import { useParentSession } from "../hooks/gate/useParentSession";
 import { BurstsScreen } from "../screens/parent/BurstsScreen";
+import { LicencesScreen } from "../screens/parent/LicencesScreen";
+import { LicenceTextScreen } from "../screens/parent/LicenceTextScreen";
 import { ManageMediaScreen } from "../screens/parent/ManageMediaScreen";
+import { NotesScreen } from "../screens/parent/NotesScreen";
 import { ParentHomeScreen } from "../screens/parent/ParentHomeScreen";
+import { PinScreen } from "../screens/parent/PinScreen";
+import { PinSetupScreen } from "../screens/parent/PinSetupScreen";
+import { PrivacyScreen } from "../screens/parent/PrivacyScreen";
 import { RecentlyRemovedScreen } from "../screens/parent/RecentlyRemovedScreen";
+import { SoundsScreen } from "../screens/parent/SoundsScreen";
 import { StorageScreen } from "../screens/parent/StorageScreen";
+import { SupportScreen } from "../screens/parent/SupportScreen";
+import { TurnTimerScreen } from "../screens/parent/TurnTimerScreen";
+import { UsageSharingScreen } from "../screens/parent/UsageSharingScreen";
 import { styles } from "./ParentNavigator.styles";
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +34,16 @@ function ParentStack() {
       <Stack.Screen name="Bursts" component={BurstsScreen} />
       <Stack.Screen name="Storage" component={StorageScreen} />
       <Stack.Screen name="RecentlyRemoved" component={RecentlyRemovedScreen} />
+      <Stack.Screen name="TurnTimer" component={TurnTimerScreen} />
+      <Stack.Screen name="Sounds" component={SoundsScreen} />
+      <Stack.Screen name="Pin" component={PinScreen} />
+      <Stack.Screen name="PinSetup" component={PinSetupScreen} />
+      <Stack.Screen name="UsageSharing" component={UsageSharingScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="LicenceText" component={LicenceTextScreen} />
+      <Stack.Screen name="Notes" component={NotesScreen} />
     </Stack.Navigator>
   );
 }

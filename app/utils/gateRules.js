@@ -1,8 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
 export const MAX_FAILED_ATTEMPTS = 3;
 export const GATE_LOCKOUT_SEC = 30;
-export const PARENT_SESSION_MS = 5 * 60 * 1000;
+export const PARENT_SESSION_MS = 5 * millisecondsInMinute;
 export const PIN_LENGTH = 4;
-const PIN_RESET_DELAY_MS = 24 * 60 * 60 * 1000;
+const PIN_RESET_DELAY_MS = millisecondsInDay;
 
 /** Returns the time at which a reset that was requested at `pinResetRequestedAt` takes effect. */
 export function getPinResetTimeMs(pinResetRequestedAt) {

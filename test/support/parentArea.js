@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { solveProblemText } from "./gateProblem";
-import { press } from "./renderApp";
+import { advanceTime, press } from "./renderApp";
 
 export function getProblemText() {
   return screen.getByTestId("gate-problem").props.children;
@@ -22,4 +22,10 @@ export async function openParentArea(...controlNames) {
   await press("Parent area");
   await solveGate();
   for (const controlName of controlNames) await press(controlName);
+}
+
+/** Moves the clock by `offsetMs`, running timers only for the last second: one session check. */
+export async function skipTime(offsetMs) {
+  jest.setSystemTime(Date.now() + offsetMs - 1000);
+  await advanceTime(1000);
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useGateStore } from "../../context/AppContext";
 import { useGate } from "../../hooks/gate/useGate";
+import { useSessionExpiry } from "../../hooks/gate/useSessionExpiry";
 import { useSpokenPrompt } from "../../hooks/useSpokenPrompt";
-import { useTimeout } from "../../hooks/useTimeout";
-import { PARENT_SESSION_MS } from "../../utils/gateRules";
 import { LoadingIndicator } from "../common/LoadingIndicator";
 import { Button } from "../parent/Button";
 import { GateFrame } from "./GateFrame";
@@ -23,7 +22,7 @@ export function Gate({ purpose, onUnlock, onClose }) {
   const hasResetNotice = step === "pinResetCancelled" || step === "pinResetCompleted";
   useSpokenPrompt(t("gate.spokenPrompt"));
   // The notice is one tap from unlocking, so it does not stay longer than a session would.
-  useTimeout(onClose, hasResetNotice ? PARENT_SESSION_MS : null);
+  useSessionExpiry(hasResetNotice, onClose);
 
   if (step === "loading") {
     return (

@@ -1,5 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useGateStore, useMediaStore, useServices, useSettingsStore } from "../../context/AppContext";
+import {
+  useGateStore,
+  useMediaStore,
+  useServices,
+  useSettingsStore,
+} from "../../context/AppContext";
 import { selectHasPin } from "../../stores/gateStore";
 import { selectActiveIds, selectRemovedItems } from "../../stores/mediaSelectors";
 

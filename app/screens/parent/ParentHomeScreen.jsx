@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ParentScreen } from "../../components/parent/ParentScreen";
 import { LinkRow } from "../../components/parent/Row";
 import { Section } from "../../components/parent/Section";
+import { ParentTips } from "../../components/settings/ParentTips";
 import { LibraryCallouts } from "../../components/storage/LibraryCallouts";
 import { StorageSummary } from "../../components/storage/StorageSummary";
 import { useHomeRowValues } from "../../hooks/settings/useHomeRowValues";
@@ -33,6 +34,7 @@ export function ParentHomeScreen({ navigation }) {
     <ParentScreen isRoot title={t("parent.titles.ParentHome")}>
       <StorageSummary />
       <LibraryCallouts />
+      <ParentTips onOpenNotes={() => navigation.navigate("Notes")} />
       {Object.entries(ROWS_BY_SECTION).map(([section, rows]) => (
         <Section key={section} title={t(`parent.home.sections.${section}`)}>
           {rows.map(({ route, icon, color }) => (

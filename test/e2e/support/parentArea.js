@@ -1,3 +1,4 @@
+import { PARENT_SESSION_MS } from "../../../app/utils/gateRules";
 import { solveProblemText } from "../../support/gateProblem";
 import { longPress, tapControl } from "./controls";
 
@@ -30,4 +31,13 @@ export async function openParentArea(page, ...controlNames) {
   await openGate(page);
   await solveGate(page);
   for (const controlName of controlNames) await tapControl(page, controlName);
+}
+
+/** Moves the page's clock to the end of the parent session, and waits for the gate. */
+export async function expireSession(page) {
+  await page.evaluate((offsetMs) => {
+    const getRealTimeMs = Date.now;
+    Date.now = () => getRealTimeMs() + offsetMs;
+  }, PARENT_SESSION_MS);
+  await page.getByTestId("gate-problem").waitFor();
 }

@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  illustration: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  picture: { transform: [{ rotate: "10deg" }] },
+  content: { gap: spacing.lg },
+  text: { gap: spacing.xs },
+});

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useServices } from "../../context/AppContext";
+import { logError } from "../../utils/logError";
+import { validateSupportRequest } from "../../utils/supportRequest";
+import { useSupportDraft } from "./useSupportDraft";
+
+/** Opens the mail sheet, or else the share sheet. Resolves with the outcome. */
+async function openSupportSheet({ mail, sharing, system }, { subject, body }) {
+  const recipient = system.supportEmail;
+  if (!recipient) {
+    await sharing.shareText({ title: subject, message: body });
+    return "shared";
+  }
+
+  try {
+    await mail.compose({ recipient, subject, body });
+    return "composed";
+  } catch (error) {
+    logError(error);
+    await sharing.shareText({ title: subject, message: `${recipient}\n\n${body}` });
+    return "sharedWithoutMailAccount";
+  }
+}
+
+/** `outcome` is null, "composed", "shared", "sharedWithoutMailAccount" or "failed". */
+export function useSupportForm() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { draft, updateDraft, clearDraft } = useSupportDraft();
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [outcome, setOutcome] = useState(null);
+  const errorCodes = validateSupportRequest(draft);
+
+  function submitForm() {
+    Keyboard.dismiss();
+    setWasSubmitted(true);
+    if (Object.keys(errorCodes).length > 0) {
+      services.haptics.playWarning();
+      return;
+    }
+
+    const { appVersion, platform } = services.system;
+    const topic = t(`parent.support.topics.${draft.topic}`);
+    const signature = t(`parent.support.signature.${platform}`, { appVersion });
+    openSupportSheet(services, {
+      subject: t("parent.support.subject", { topic }),
+      // The message does not pass through `t`, which would interpret its placeholders.
+      body: `${draft.message.trim()}\n\n${signature}`,
+    }).then(setOutcome, (error) => {
+      logError(error);
+      setOutcome("failed");
+    });
+  }
+
+  function changeFields(changes) {
+    updateDraft(changes);
+    setOutcome(null);
+  }
+
+  function clearForm() {
+    clearDraft();
+    setWasSubmitted(false);
+    setOutcome(null);
+  }
+
+  return {
+    draft,
+    errorCodes: wasSubmitted ? errorCodes : {},
+    outcome,
+    changeFields,
+    submitForm,
+    clearForm,
+  };
+}
