@@ -132,3 +132,32 @@
 .panel :focus-visible {
   outline: 2px solid var(--accent);
 }
+
+@media (max-height: 850px) {
+  .panel {
+    gap: 6px;
+    padding-block: 8px;
+  }
+
+  .panel header {
+    margin-bottom: 2px;
+  }
+
+  .panel h1 {
+    font-size: 26px;
+  }
+
+  .panel section {
+    gap: 2px;
+    padding-block: 6px 8px;
+  }
+
+  .panel-segments,
+  .panel select {
+    height: 28px;
+  }
+
+  .panel button {
+    height: 32px;
+  }
+}

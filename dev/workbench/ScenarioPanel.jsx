@@ -3,6 +3,8 @@ import { useScenario } from "../scenario/scenarioStore";
 import { OptionRow } from "./OptionRow";
 import { PANEL_GROUPS } from "./panelGroups";
 
+const RESUME_DELAY_MS = 200;
+
 export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, onBackPress }) {
   const scenario = useScenario();
   const lastEvent = deviceEvents.at(-1);
@@ -11,8 +13,8 @@ export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, 
     if (readOn === "launch") {
       onRelaunch(changes);
     } else if (readOn === "resume") {
-      onChange({ ...changes, appState: "background" });
-      onChange({ appState: "active" });
+      onChange({ ...changes, appState: "inactive" });
+      setTimeout(() => onChange({ appState: "active" }), RESUME_DELAY_MS);
     } else {
       onChange(changes);
     }
