@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, spacing } from "../../theme";
+
+const SAVE_BUTTON_WIDTH = 84;
+// Extends the touch target of Save to 72 pt, above and below its face.
+const SAVE_BUTTON_PADDING = 6;
+
+export const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  start: { flex: 1, alignItems: "flex-start" },
+  end: { flex: 1, alignItems: "flex-end" },
+  saveButton: { width: SAVE_BUTTON_WIDTH, paddingVertical: SAVE_BUTTON_PADDING },
+  saveFace: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.md,
+    backgroundColor: colors.success,
+    boxShadow: `0 4px 0 ${colors.successShade}`,
+  },
+});

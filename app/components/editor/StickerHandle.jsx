@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { colors } from "../../theme";
+import { getHandleCenter, HANDLE_HIT_RADIUS } from "../../utils/stickerGeometry";
+import { Icon } from "../common/Icon";
+import { styles } from "./StickerHandle.styles";
+
+const ICON_NAMES = { remove: "close", resize: "resize" };
+const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
+
+/**
+ * The "remove" or "resize" handle. The canvas gesture takes its touches, because a drag or a pinch
+ * may start on it; `onActivate` is for screen readers, which skip it while it is transparent.
+ */
+export function StickerHandle({ name, selectedSticker, photoRect, onActivate }) {
+  const { t } = useTranslation();
+
+  const positionStyle = useAnimatedStyle(() => {
+    const sticker = selectedSticker.get();
+    if (!sticker) return { opacity: 0 };
+
+    const center = getHandleCenter(sticker, name, photoRect);
+    return {
+      opacity: 1,
+      transform: [
+        { translateX: center.x - HANDLE_HIT_RADIUS },
+        { translateY: center.y - HANDLE_HIT_RADIUS },
+        // The quarter turn points the resize glyph along the sticker's diagonal.
+        { rotate: `${sticker.rotation + Math.PI / 2}rad` },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View
+      accessible
+      role="button"
+      aria-label={t(`editor.handles.${name}`)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      style={[styles.hitArea, positionStyle]}
+    >
+      <View style={[styles.handle, styles[name]]}>
+        <Icon name={ICON_NAMES[name]} color={colors.onAccent} />
+      </View>
+    </Animated.View>
+  );
+}

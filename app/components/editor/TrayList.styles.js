@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { spacing } from "../../theme";
+
+export const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md },
+  column: { height: "100%", justifyContent: "center" },
+  row: { flexDirection: "row", paddingBottom: spacing.sm },
+});
