@@ -42,7 +42,7 @@ function addPointer(state, touch, options) {
     stroke: appendPoint({ ...options.brush, points: [] }, touch, options),
     isDrawing: false,
     hasTouchedPhoto: isOnPhoto(touch, options.photoRect),
-    wasDownDuringStroke: false,
+    wasDownDuringStroke: state.pointers.some((other) => other.isDrawing),
   };
   return { ...state, pointers: [...state.pointers, pointer] };
 }

@@ -1,0 +1,212 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  openViewer,
+  pressControls,
+  pressEdit,
+  readNewestRecipe,
+  readStoredItems,
+  renderEditor,
+  saveEdit,
+} from "../../test/support/editor";
+import { createMediaItem, createMediaItems } from "../../test/support/mediaFixtures";
+import { advanceTime, restartApp, runAndSettle } from "../../test/support/renderApp";
+import { MIN_FREE_BYTES } from "../stores/spaceStore";
+import { EMPTY_RECIPE } from "../utils/editRecipe";
+
+const SUNNY_RECIPE = { ...EMPTY_RECIPE, filterId: "sunny" };
+
+describe("saving", () => {
+  test("Save is disabled while nothing has changed", async () => {
+    await renderEditor();
+    expect(screen.getByLabelText("Save")).toBeDisabled();
+  });
+
+  test("the saving state is shown before the full-size photo is read", async () => {
+    const { files } = await renderEditor();
+    await pressControls("Sunny");
+    let savingText = null;
+    files.readBytes.mockImplementationOnce(async (uri) => {
+      savingText = screen.queryByText("Saving your picture…");
+      return files.getFile(uri).bytes;
+    });
+    await saveEdit();
+
+    expect(savingText).not.toBeNull();
+  });
+
+  test("a repeated tap saves once", async () => {
+    const services = await renderEditor();
+    await pressControls("Sunny");
+    const saveButton = screen.getByLabelText("Save");
+    await runAndSettle(() => {
+      fireEvent(saveButton, "accessibilityTap");
+      fireEvent(saveButton, "accessibilityTap");
+    });
+    await advanceTime(1000);
+
+    expect(await readStoredItems(services)).toHaveLength(2);
+  });
+
+  test("a sticker and a save each give their feedback", async () => {
+    const { audio, haptics } = await renderEditor();
+    await pressControls("Stickers", "Crown");
+    await saveEdit();
+
+    expect(audio.playSound.mock.calls).toEqual([["sticker"], ["save"]]);
+    expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test("only the tools in the saved recipe are counted", async () => {
+    const { keyValueStore } = await renderEditor({ settings: { usageSharing: true } });
+    await pressControls("Sunny", "Ocean", "Stickers", "Crown", "Frames", "Space", "Undo");
+    await saveEdit();
+
+    expect(keyValueStore.getJson("usageCounters").counts).toEqual({
+      edit_saved: 1,
+      filter_applied: 1,
+      sticker_added: 1,
+    });
+  });
+});
+
+describe.each([
+  ["files", "writeTemporaryFile"],
+  ["files", "moveToDocuments"],
+  ["keyValueStore", "setItem"],
+])("when %s.%s fails during a save", (serviceName, operationName) => {
+  const original = createMediaItem();
+  let services;
+
+  beforeEach(async () => {
+    services = await renderEditor({ items: [original] });
+    await pressControls("Sunny");
+    services[serviceName].setFailing(operationName);
+    await saveEdit();
+  });
+
+  test("no partial file stays and nothing is celebrated", () => {
+    expect(screen.getByText("Oops! That didn’t save")).toBeOnTheScreen();
+    expect(services.files.getDocumentPaths()).toEqual([original.filePath, original.thumbPath]);
+    expect(services.files.getTemporaryUris()).toEqual([]);
+    expect(services.haptics.playSuccess).not.toHaveBeenCalled();
+  });
+
+  test("Try again saves the same work", async () => {
+    services[serviceName].setFailing(operationName, false);
+    await saveEdit("Try again");
+    expect(await readNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
+  });
+});
+
+describe("with low space", () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderEditor();
+    await pressControls("Sunny");
+    services.files.setFreeBytes(MIN_FREE_BYTES - 1);
+    await saveEdit();
+  });
+
+  test("Save is blocked", () => {
+    expect(screen.getByText("Ask a grown-up to make space")).toBeOnTheScreen();
+    expect(services.files.writeTemporaryFile).not.toHaveBeenCalled();
+  });
+
+  test("the work stays open behind the parent gate, and saves once there is space", async () => {
+    await pressControls("Ask a grown-up");
+    expect(screen.getByTestId("gate-problem")).toBeOnTheScreen();
+
+    services.files.setFreeBytes(MIN_FREE_BYTES);
+    await pressControls("Close");
+    await saveEdit();
+    expect(await readNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
+  });
+});
+
+describe("editing an edit", () => {
+  test("reopens its recipe, with nothing to save", async () => {
+    await renderEditor();
+    await pressControls("Sunny");
+    await saveEdit();
+    await pressEdit();
+
+    expect(screen.getByLabelText("Sunny")).toBeChecked();
+    expect(screen.getByLabelText("Save")).toBeDisabled();
+  });
+
+  test("saves a third item, drawn on the original", async () => {
+    const original = createMediaItem();
+    const edit = createMediaItem({ sourceId: original.id });
+    const records = { [`recipe:${edit.id}`]: SUNNY_RECIPE };
+    const services = await renderEditor({ items: [edit, original], records });
+    await pressControls("Frames", "Space");
+    await saveEdit();
+
+    const { files } = services;
+    expect(await readStoredItems(services)).toMatchObject([{ sourceId: original.id }, edit, original]);
+    expect(files.readBytes).toHaveBeenLastCalledWith(files.getUri(original.filePath));
+  });
+
+  test("starts an empty recipe on the edit when the original is gone", async () => {
+    const edit = createMediaItem({ sourceId: null });
+    const records = { [`recipe:${edit.id}`]: SUNNY_RECIPE };
+    const services = await renderEditor({ items: [edit], records });
+    await pressControls("Frames", "Space");
+    await saveEdit();
+
+    expect(await readStoredItems(services)).toMatchObject([{ sourceId: edit.id }, edit]);
+    expect(await readNewestRecipe(services)).toMatchObject({ filterId: null, frameId: "space" });
+  });
+});
+
+describe("the draft", () => {
+  const [item, olderItem] = createMediaItems(2);
+
+  function renderEditorWithDraft(draftIds) {
+    const editorDraft = { itemId: item.id, sourceId: item.id, recipe: SUNNY_RECIPE, ...draftIds };
+    return renderEditor({ items: [item, olderItem], records: { editorDraft } });
+  }
+
+  test("resumes after the app is killed in the background", async () => {
+    const services = await renderEditor();
+    await pressControls("Sunny");
+    await runAndSettle(() => services.system.setAppState("background"));
+    await restartApp(services);
+    await openViewer();
+    await pressEdit();
+
+    expect(screen.getByLabelText("Sunny")).toBeChecked();
+    expect(screen.getByLabelText("Save")).toBeEnabled();
+  });
+
+  test.each([[["Save"]], [["Cancel", "Throw away"]], [["Undo"]]])(
+    "is removed by %j",
+    async (controlNames) => {
+      const { keyValueStore } = await renderEditorWithDraft();
+      await pressControls(...controlNames);
+      await advanceTime(1000);
+      expect(await keyValueStore.getItem("editorDraft")).toBeNull();
+    },
+  );
+
+  test("of another photo is neither resumed nor removed", async () => {
+    const draftIds = { itemId: olderItem.id, sourceId: olderItem.id };
+    const { keyValueStore } = await renderEditorWithDraft(draftIds);
+    expect(screen.getByLabelText("None")).toBeChecked();
+
+    await pressControls("Ocean");
+    await saveEdit();
+    expect(keyValueStore.getJson("editorDraft")).toMatchObject(draftIds);
+  });
+
+  test("is not resumed when the original that it was drawn on is gone", async () => {
+    await renderEditorWithDraft({ sourceId: "removed-original" });
+    expect(screen.getByLabelText("None")).toBeChecked();
+  });
+
+  test("is ignored when it is corrupt", async () => {
+    await renderEditor({ items: [item], records: { editorDraft: { itemId: item.id } } });
+    expect(screen.getByLabelText("None")).toBeChecked();
+  });
+});

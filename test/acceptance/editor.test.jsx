@@ -1,0 +1,79 @@
+import { screen } from "@testing-library/react-native";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { createSamplePhoto } from "../fakes/sampleMedia";
+import {
+  openViewer,
+  pressControls,
+  pressEdit,
+  readNewestRecipe,
+  readStoredItems,
+  renderEditor,
+  saveEdit,
+  sendTouches,
+} from "../support/editor";
+import { createMediaItem } from "../support/mediaFixtures";
+import { advanceTime, press, renderApp } from "../support/renderApp";
+import { touchDown, touchMove, touchUp } from "../support/touches";
+
+async function closeViewer() {
+  await press("Back");
+  await advanceTime(1000);
+}
+
+describe("acceptance 5: saving a photo with a filter, a sticker, a stroke and a frame", () => {
+  const original = createMediaItem();
+  let services;
+
+  const getFileBytes = (item) => services.files.getFile(services.files.getUri(item.filePath)).bytes;
+
+  beforeEach(async () => {
+    services = await renderEditor({ items: [original] });
+    await pressControls("Sunny", "Stickers", "Crown", "Draw");
+    await sendTouches([touchDown(0, 30, 40), touchMove(0, 150, 100), touchUp(0)]);
+    await pressControls("Frames", "Space");
+    await saveEdit();
+  });
+
+  test("adds a new item to the Gallery", async () => {
+    await closeViewer();
+    expect(screen.getAllByTestId("media-tile")).toHaveLength(2);
+  });
+
+  test("stores the edit with its own file, a thumbnail and all four layers", async () => {
+    const [edit] = await readStoredItems(services);
+
+    expect(edit).toMatchObject({ sourceId: original.id, thumbPath: expect.any(String) });
+    expect(getFileBytes(edit)).not.toEqual(getFileBytes(original));
+    expect(await readNewestRecipe(services)).toMatchObject({
+      filterId: "sunny",
+      stickers: [{ stickerId: "crown" }],
+      strokes: [{ points: [0.1, 0.1, 0.5, 0.25] }],
+      frameId: "space",
+    });
+  });
+
+  test("leaves the original's record and bytes unchanged", async () => {
+    expect(await readStoredItems(services)).toContainEqual(original);
+    expect(getFileBytes(original)).toEqual(createSamplePhoto().bytes);
+  });
+});
+
+describe("acceptance 12: in airplane mode", () => {
+  test("capturing, editing and the slideshow succeed", async () => {
+    const services = createFakeServices();
+    services.usage.setOnline(false);
+    await renderApp({ services, settings: { usageSharing: true } });
+
+    await press("Take photo");
+    await advanceTime(1000);
+    await openViewer();
+    await pressEdit();
+    await pressControls("Candy");
+    await saveEdit();
+    await closeViewer();
+    await press("Slideshow");
+
+    expect(await readStoredItems(services)).toHaveLength(2);
+    expect(screen.getByTestId("slideshow")).toBeOnTheScreen();
+  });
+});

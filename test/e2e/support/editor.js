@@ -1,0 +1,30 @@
+import { expect } from "@playwright/test";
+import { tapControl } from "./controls";
+import { startTouches } from "./touchscreen";
+
+export const getEditorPhoto = (page) => page.getByRole("img", { name: "Your photo" });
+
+/** Goes from the Camera to the Viewer, on the newest item. */
+export async function viewNewestItem(page) {
+  await tapControl(page, "Gallery");
+  await tapControl(page, page.getByTestId("media-tile").first());
+}
+
+/** Goes from the Camera to the Editor, and waits until its thumbnails show. */
+export async function openEditor(page) {
+  await viewNewestItem(page);
+  await tapControl(page, "Edit");
+  await expect(page.getByRole("radio", { name: "Sunny" }).locator("img")).toBeVisible();
+}
+
+/** Resolves with `getPoint(x, y)`, which maps fractions of the photo to page coordinates. */
+export async function createPhotoMapper(page) {
+  const box = await getEditorPhoto(page).boundingBox();
+  return (x, y) => ({ x: box.x + x * box.width, y: box.y + y * box.height });
+}
+
+export async function drawThroughPoints(page, [firstPoint, ...otherPoints]) {
+  const touch = await startTouches(page, [firstPoint]);
+  for (const point of otherPoints) await touch.moveTo([point]);
+  await touch.release();
+}

@@ -1,0 +1,91 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { createSamplePhoto } from "../fakes/sampleMedia";
+import { createMediaItem, seedMediaItems } from "./mediaFixtures";
+import { advanceTime, press, renderApp, runAndSettle } from "./renderApp";
+
+// This stage shows the sample photo at 300×400 pt, with its top left at PHOTO_ORIGIN.
+const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 424 };
+const PHOTO_ORIGIN = { x: 45, y: 12 };
+const FRAME_MS = 16;
+const TRANSITION_MS = 500;
+
+const HANDLER_NAMES = {
+  down: "onTouchesDown",
+  move: "onTouchesMove",
+  up: "onTouchesUp",
+  cancel: "onTouchesCancelled",
+};
+
+/** Goes from the Viewer to the Editor, and lays its stage out if the photo loads. */
+export async function pressEdit() {
+  await press("Edit");
+  const stage = screen.queryByTestId("editor-stage");
+  if (!stage) return;
+  await runAndSettle(() => fireEvent(stage, "layout", { nativeEvent: { layout: STAGE_LAYOUT } }));
+  await advanceTime(TRANSITION_MS);
+}
+
+/** Goes from the Camera to the Viewer, on the gallery's item at `tileIndex`. */
+export async function openViewer(tileIndex = 0) {
+  await press("Gallery");
+  await advanceTime(TRANSITION_MS);
+  await press(screen.getAllByTestId("media-tile")[tileIndex]);
+  await advanceTime(TRANSITION_MS);
+}
+
+/** Starts the app with decodable `items` and the stored `records`, and views the newest item. */
+export async function renderViewer({ items = [createMediaItem()], records = {}, settings } = {}) {
+  const services = createFakeServices();
+  seedMediaItems(services, items, { fileBytes: createSamplePhoto().bytes });
+  Object.entries(records).forEach(([key, value]) => services.keyValueStore.setJson(key, value));
+  await renderApp({ services, settings });
+  await openViewer();
+  return services;
+}
+
+/** Like `renderViewer`, then opens the Editor. */
+export async function renderEditor(options) {
+  const services = await renderViewer(options);
+  await pressEdit();
+  return services;
+}
+
+/** Sends `touches`, in pt from the photo's top left, to the canvas gesture, one each frame. */
+export async function sendTouches(touches) {
+  for (const { phase, id, x, y } of touches) {
+    const handleEvent = getByGestureTestId("editor-canvas").handlers[HANDLER_NAMES[phase]];
+    const changedTouches = [{ id, x: x + PHOTO_ORIGIN.x, y: y + PHOTO_ORIGIN.y }];
+    await runAndSettle(() => handleEvent({ changedTouches }));
+    await advanceTime(FRAME_MS);
+  }
+}
+
+/** Presses each of the Editor's controls in `names`, a frame apart. */
+export async function pressControls(...names) {
+  for (const name of names) {
+    await press(name);
+    await advanceTime(FRAME_MS);
+  }
+}
+
+/** Presses `name` and waits for the save that it starts. */
+export async function saveEdit(name = "Save") {
+  await press(name);
+  await advanceTime(TRANSITION_MS);
+}
+
+/** Resolves with the stored MediaItem records, newest first. */
+export async function readStoredItems({ keyValueStore }) {
+  const keys = await keyValueStore.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith("media:"))
+    .flatMap((key) => keyValueStore.getJson(key))
+    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+}
+
+export async function readNewestRecipe(services) {
+  const [newestItem] = await readStoredItems(services);
+  return services.keyValueStore.getJson(`recipe:${newestItem.id}`);
+}
