@@ -52,12 +52,17 @@ export async function renderEditor(options) {
   return services;
 }
 
-/** Sends `touches`, in pt from the photo's top left, to the canvas gesture, one each frame. */
+/** Sends one touch, in pt from the photo's top left, to the canvas gesture. */
+export function dispatchTouch({ phase, id, x, y }) {
+  // gesture-handler's fireGestureHandler cannot send touch events.
+  const handleEvent = getByGestureTestId("editor-canvas").handlers[HANDLER_NAMES[phase]];
+  handleEvent({ changedTouches: [{ id, x: x + PHOTO_ORIGIN.x, y: y + PHOTO_ORIGIN.y }] });
+}
+
+/** Dispatches `touches`, one each frame. */
 export async function sendTouches(touches) {
-  for (const { phase, id, x, y } of touches) {
-    const handleEvent = getByGestureTestId("editor-canvas").handlers[HANDLER_NAMES[phase]];
-    const changedTouches = [{ id, x: x + PHOTO_ORIGIN.x, y: y + PHOTO_ORIGIN.y }];
-    await runAndSettle(() => handleEvent({ changedTouches }));
+  for (const touch of touches) {
+    await runAndSettle(() => dispatchTouch(touch));
     await advanceTime(FRAME_MS);
   }
 }
