@@ -144,7 +144,11 @@ describe("editing an edit", () => {
     await saveEdit();
 
     const { files } = services;
-    expect(await readStoredItems(services)).toMatchObject([{ sourceId: original.id }, edit, original]);
+    expect(await readStoredItems(services)).toMatchObject([
+      { sourceId: original.id },
+      edit,
+      original,
+    ]);
     expect(files.readBytes).toHaveBeenLastCalledWith(files.getUri(original.filePath));
   });
 

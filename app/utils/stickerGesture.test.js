@@ -77,7 +77,11 @@ describe("one finger", () => {
 
   test("a sticker can be dragged out of the corner where its resize handle overlaps it", () => {
     const dragToCorner = [touchDown(0, 200, 250), touchMove(0, 900, 900), touchUp(0)];
-    const { crown } = applyTouches([...dragToCorner, touchDown(0, 378, 478), touchMove(0, 206, 256)]);
+    const { crown } = applyTouches([
+      ...dragToCorner,
+      touchDown(0, 378, 478),
+      touchMove(0, 206, 256),
+    ]);
     expect(crown).toEqual({ ...CROWN, x: expect.closeTo(0.5), y: expect.closeTo(0.5) });
   });
 });

@@ -79,7 +79,8 @@ test("the saved file has each layer where the screen showed it", async ({ page }
   const getPoint = await createPhotoMapper(page);
   const originalGrid = await readGrid(await getEditorPhoto(page).screenshot());
 
-  for (const name of ["Ocean", "Frames", "Space", "Stickers", "Crown"]) await tapControl(page, name);
+  for (const name of ["Ocean", "Frames", "Space", "Stickers", "Crown"])
+    await tapControl(page, name);
   await drag(page, getPoint(0.5, 0.5), getPoint(0.4, 0.3));
   await drag(page, await getCenter(getControls(page, "Make sticker bigger")), getPoint(0.5, 0.55));
   for (const name of ["Draw", "White"]) await tapControl(page, name);
@@ -87,10 +88,8 @@ test("the saved file has each layer where the screen showed it", async ({ page }
   const screenGrid = await readGrid(await getEditorPhoto(page).screenshot());
 
   const { mediaId } = await saveEdit(page);
-  const savedBytes = await page.evaluate(
-    async (path) => [...(await window.preview.readFile(path))],
-    `media/${mediaId}.jpg`,
-  );
+  const viewerImage = page.locator(`img[src$="media/${mediaId}.jpg"]`).first();
+  const savedBytes = await viewerImage.evaluate(async ({ src }) => (await fetch(src)).bytes());
   const savedGrid = await readGrid(Buffer.from(savedBytes));
 
   expect(getMaxDifference(savedGrid, originalGrid)).toBeGreaterThan(120);

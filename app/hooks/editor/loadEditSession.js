@@ -52,6 +52,6 @@ export async function loadEditSession({ services, mediaState, imageLoader, itemI
     draftRepository,
     imageLoader,
     photo,
-    photoSize: { width: photo.width(), height: photo.height() },
+    photoSize: { widthPx: photo.width(), heightPx: photo.height() },
   };
 }

@@ -1,18 +1,13 @@
 import { expect } from "@playwright/test";
 import { tapControl } from "./controls";
+import { openViewer } from "./gallery";
 import { startTouches } from "./touchscreen";
 
 export const getEditorPhoto = (page) => page.getByRole("img", { name: "Your photo" });
 
-/** Goes from the Camera to the Viewer, on the newest item. */
-export async function viewNewestItem(page) {
-  await tapControl(page, "Gallery");
-  await tapControl(page, page.getByTestId("media-tile").first());
-}
-
 /** Goes from the Camera to the Editor, and waits until its thumbnails show. */
 export async function openEditor(page) {
-  await viewNewestItem(page);
+  await openViewer(page);
   await tapControl(page, "Edit");
   await expect(page.getByRole("radio", { name: "Sunny" }).locator("img")).toBeVisible();
 }

@@ -1,12 +1,8 @@
 import { EMPTY_RECIPE, MAX_STICKER_COUNT } from "../../../app/utils/editRecipe";
 import { createSticker } from "../../../app/utils/stickerGeometry";
 import { drag, rotate, tapControl, updateScenario } from "../../e2e/support";
-import {
-  createPhotoMapper,
-  drawThroughPoints,
-  openEditor,
-  viewNewestItem,
-} from "../../e2e/support/editor";
+import { createPhotoMapper, drawThroughPoints, openEditor } from "../../e2e/support/editor";
+import { openViewer } from "../../e2e/support/gallery";
 
 const HEART_POINTS = [
   [0.76, 0.27],
@@ -28,8 +24,8 @@ async function addStickers(page) {
   await tapControl(page, "Sunglasses");
   await drag(page, getPoint(0.5, 0.5), getPoint(0.63, 0.63));
   await tapControl(page, "Crown");
-  await drag(page, getPoint(0.32, 0.3), getPoint(0.38, 0.15));
-  await rotate(page, getPoint(0.63, 0.63), { degrees: 10, distance: 40 });
+  await drag(page, getPoint(0.32, 0.3), getPoint(0.38, 0.13));
+  await rotate(page, getPoint(0.63, 0.63), { degrees: 10, distance: 70 });
 }
 
 async function drawHeart(page) {
@@ -53,9 +49,13 @@ async function saveWithScenario(page, changes) {
   await tapControl(page, "Save");
 }
 
-async function loadWithScenario(page, changes) {
-  await viewNewestItem(page);
-  await updateScenario(page, changes);
+/** Opens the Editor while reading a file either never finishes or gives no bytes. */
+async function openEditorWithFaultyRead(page, { isPending }) {
+  await openViewer(page);
+  await page.evaluate((isPending) => {
+    Blob.prototype.arrayBuffer = async () =>
+      isPending ? new Promise(() => {}) : new ArrayBuffer(0);
+  }, isPending);
   await tapControl(page, "Edit");
 }
 
@@ -90,8 +90,8 @@ const preparersByName = {
     await tapControl(page, "Stickers");
     await tapControl(page, "Crown");
   },
-  loading: (page) => loadWithScenario(page, { photoDecoding: "slow" }),
-  unreadable: (page) => loadWithScenario(page, { photoDecoding: "failing" }),
+  loading: (page) => openEditorWithFaultyRead(page, { isPending: true }),
+  unreadable: (page) => openEditorWithFaultyRead(page, { isPending: false }),
   saving: (page) => saveWithScenario(page, { writes: "slow" }),
   async "save-failed"(page) {
     await saveWithScenario(page, { writes: "failing" });
