@@ -1,7 +1,10 @@
+import { runInThisContext } from "node:vm";
+
 // CanvasKit is loaded outside Jest's sandbox, so its `instanceof Array` check rejects a colour
-// array made inside it. structuredClone also comes from outside, and returns an array from there.
+// array made inside it.
+const OuterArray = runInThisContext("Array");
 const { Shader } = global.CanvasKit;
 const { MakeLinearGradient } = Shader;
 
 Shader.MakeLinearGradient = (start, end, colors, ...options) =>
-  MakeLinearGradient(start, end, structuredClone(colors), ...options);
+  MakeLinearGradient(start, end, OuterArray.from(colors), ...options);
