@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
-export const PERMISSION_STATUSES = ["granted", "undetermined", "denied"];
-export const OPERATION_MODES = ["normal", "slow", "failing"];
-export const ROTATIONS = [0, 90, 180, 270];
+const PERMISSION_STATUSES = ["granted", "undetermined", "denied"];
+const OPERATION_MODES = ["normal", "slow", "failing"];
+const ROTATIONS = [0, 90, 180, 270];
 export const BACK_SCENES = [
   "dogs",
   "dandelion",

@@ -5,7 +5,7 @@ import { useScenario } from "../scenario/scenarioStore";
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Returns the insets of a typical device with this screen size. */
-export function getDeviceInsets({ width, height }) {
+function getDeviceInsets({ width, height }) {
   const isTablet = Math.min(width, height) >= 600;
   if (isTablet) return { ...NO_INSETS, top: 24, bottom: 20 };
   const hasHomeButton = height < 700;

@@ -44,7 +44,7 @@ export function ScenarioPanel({ isDisabled, deviceEvents, onChange, onRelaunch, 
       <footer>
         {scenario.os === "android" && <button onClick={onBackPress}>Android Back</button>}
         <button onClick={() => onRelaunch({})}>Relaunch</button>
-        <button onClick={() => window.location.assign("?reset=true")}>Reset everything</button>
+        <button onClick={() => window.location.assign("?reset=true")}>Reset all</button>
       </footer>
       <output>
         {lastEvent ? `${lastEvent.type}: ${lastEvent.detail}` : "Haptics and speech appear here."}
