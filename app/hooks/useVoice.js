@@ -6,6 +6,7 @@ export function useVoice() {
   const voiceEnabled = useSettingsStore((state) => state.settings.voiceEnabled);
 
   return (text) => {
-    if (voiceEnabled) speech.speak(text);
+    // Line breaks only shape the text on screen, and a voice would pause at them.
+    if (voiceEnabled) speech.speak(text.replaceAll("\n", " "));
   };
 }

@@ -1,5 +1,11 @@
-import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
+import { useServices } from "../context/AppContext";
 import { useMaintenance } from "../hooks/useMaintenance";
 import { CameraScreen } from "../screens/CameraScreen";
 import { EditorScreen } from "../screens/EditorScreen";
@@ -32,10 +38,21 @@ const EDITOR_OPTIONS = { presentation: "fullScreenModal" };
 
 /** The container has no `linking` and no persisted state, so that no URL opens a parent screen. */
 export function RootNavigator() {
+  const { system } = useServices();
+  const navigationRef = useNavigationContainerRef();
   useMaintenance();
 
+  // Back reaches the navigator through the system service, after any sheet or screen that handles it.
+  useEffect(() => {
+    return system.subscribeToBackPress(() => {
+      if (!navigationRef.canGoBack()) return false;
+      navigationRef.goBack();
+      return true;
+    });
+  }, [system, navigationRef]);
+
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer ref={navigationRef} theme={THEME}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Gallery" component={GalleryScreen} />
