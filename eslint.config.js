@@ -69,7 +69,7 @@ module.exports = defineConfig([
         "error",
         {
           zones: [
-            { target: "./app", from: ["./dev", "./test"] },
+            { target: ["./app", "./index.js"], from: ["./dev", "./test"] },
             { target: LAYERS.flat(), from: "./app/services" },
             { target: "./app/services", from: LAYERS.slice(0, -1).flat() },
             ...LAYERS.slice(1).map((target, index) => ({
