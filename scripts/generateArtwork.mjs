@@ -1,12 +1,16 @@
 // Renders the lists in scripts/artwork to assets/pictures and assets/stickers.
 import { existsSync } from "node:fs";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
-import fluentEmoji from "@iconify-json/fluent-emoji/icons.json" with { type: "json" };
+import { createRequire } from "node:module";
 import { getIconData, iconToHTML, iconToSVG } from "@iconify/utils";
 import { format } from "prettier";
 import sharp from "sharp";
-import pictureNames from "./artwork/pictures.json" with { type: "json" };
-import stickerNamesByTheme from "./artwork/stickers.json" with { type: "json" };
+import { GRID_CELL_COUNT, traceRegions } from "./artwork/traceRegions.mjs";
+
+const require = createRequire(import.meta.url);
+const fluentEmoji = require("@iconify-json/fluent-emoji/icons.json");
+const pictureNames = require("./artwork/pictures.json");
+const stickerNamesByTheme = require("./artwork/stickers.json");
 
 const PICTURE_SIZE_PX = 256;
 const STICKER_SIZE_PX = 512;
@@ -114,6 +118,19 @@ async function writeAssets({ directoryName, exportName, names, renderImage }) {
   await writeFile(new URL("index.js", outputDirectory), await createIndexSource(exportName, names));
 }
 
+async function writeStickerRegions(names) {
+  const stickerDirectory = new URL("../assets/stickers/", import.meta.url);
+  const regionsById = {};
+  for (const name of names) {
+    const image = await readFile(new URL(`${name}.webp`, stickerDirectory));
+    regionsById[name] = await traceRegions(image);
+  }
+  const json = JSON.stringify({ gridCellCount: GRID_CELL_COUNT, regionsById }, null, 2);
+  await writeFile(new URL("regions.json", stickerDirectory), `${json}\n`);
+}
+
+const stickerNames = Object.values(stickerNamesByTheme).flat();
+
 await writeAssets({
   directoryName: "pictures",
   exportName: "PICTURE_ASSETS",
@@ -123,6 +140,7 @@ await writeAssets({
 await writeAssets({
   directoryName: "stickers",
   exportName: "STICKER_ASSETS",
-  names: Object.values(stickerNamesByTheme).flat(),
+  names: stickerNames,
   renderImage: renderSticker,
 });
+await writeStickerRegions(stickerNames);

@@ -1,6 +1,10 @@
 // Synthesises the sound effects in assets/sounds.
 import { mkdir, writeFile } from "node:fs/promises";
-import wavefile from "wavefile";
+import { createRequire } from "node:module";
+
+// wavefile is a UMD bundle, so Node cannot import its exports by name.
+const require = createRequire(import.meta.url);
+const { WaveFile } = require("wavefile");
 
 const OUTPUT_DIRECTORY = new URL("../assets/sounds/", import.meta.url);
 const SAMPLE_RATE_HZ = 22_050;
@@ -100,7 +104,7 @@ function synthesizeSound({ peakGain, timbre, notes }) {
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const [name, sound] of Object.entries(SOUNDS)) {
-  const wav = new wavefile.WaveFile();
+  const wav = new WaveFile();
   wav.fromScratch(1, SAMPLE_RATE_HZ, "16", synthesizeSound(sound));
   await writeFile(new URL(`${name}.wav`, OUTPUT_DIRECTORY), wav.toBuffer());
 }

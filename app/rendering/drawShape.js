@@ -1,5 +1,6 @@
 import { ClipOp, Skia } from "@shopify/react-native-skia";
-import { drawCenteredImage } from "./drawSticker";
+import { clipToVisibleSticker } from "./culling";
+import { drawSticker } from "./drawSticker";
 import { createStrokePaint } from "./drawStroke";
 import { createGradientShader } from "./gradient";
 
@@ -33,17 +34,25 @@ function applyClipPath(canvas, clipPath) {
   skiaPath.dispose();
 }
 
+function drawShapeSticker(canvas, { stickerId, edgeLength }, { stickerImages, isCullingEnabled }) {
+  const sticker = { stickerId, x: 0, y: 0, scale: 1, rotation: 0 };
+  const size = { width: edgeLength, height: edgeLength };
+  if (isCullingEnabled) clipToVisibleSticker(canvas, { sticker, size });
+  drawSticker(canvas, { sticker, stickerImages, size });
+}
+
 /**
  * Draws `shape`, the plain object that frames are made of. Every field is optional:
  * - `x`, `y`, `rotationDeg`, `scale`, `isMirrored`: the transform of the shape and its children
  * - `clipPath`: SVG path data that clips the shape and its children
  * - `path`: SVG path data, painted with `fill` (a colour or a gradient), `stroke` and `strokeWidth`
  * - `stickerId`: a sticker centred on the origin, with an edge of `edgeLength`
- * - `children`: shapes drawn above this one
+ * - `children`: shapes drawn above this one; a sticker has none
+ *
+ * `stickerOptions` has the `stickerImages` and `isCullingEnabled` of `drawEditRecipe`.
  */
-export function drawShape(canvas, shape, stickerImages) {
+export function drawShape(canvas, shape, stickerOptions) {
   const { x = 0, y = 0, rotationDeg = 0, scale = 1, isMirrored = false, children = [] } = shape;
-  const stickerImage = shape.stickerId && stickerImages[shape.stickerId];
 
   canvas.save();
   canvas.translate(x, y);
@@ -51,7 +60,7 @@ export function drawShape(canvas, shape, stickerImages) {
   canvas.scale(isMirrored ? -scale : scale, scale);
   if (shape.clipPath) applyClipPath(canvas, shape.clipPath);
   if (shape.path) drawPath(canvas, shape);
-  if (stickerImage) drawCenteredImage(canvas, stickerImage, shape.edgeLength);
-  children.forEach((child) => drawShape(canvas, child, stickerImages));
+  if (shape.stickerId) drawShapeSticker(canvas, shape, stickerOptions);
+  children.forEach((child) => drawShape(canvas, child, stickerOptions));
   canvas.restore();
 }

@@ -2,26 +2,19 @@ import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
-/** Draws the square `image` centred on the origin, with an edge of `edgeLength`. */
-export function drawCenteredImage(canvas, image, edgeLength) {
-  "worklet";
-  const edgePx = image.width();
-  canvas.save();
-  canvas.scale(edgeLength / edgePx, edgeLength / edgePx);
-  // drawImageRectOptions would alias small stickers: its strict bounds disable mipmaps.
-  canvas.drawImageOptions(image, -edgePx / 2, -edgePx / 2, FilterMode.Linear, MipmapMode.Nearest);
-  canvas.restore();
-}
-
 /** Draws one EditRecipe sticker on a photo of `size`, or nothing if its image is not loaded. */
 export function drawSticker(canvas, { sticker, stickerImages, size }) {
   "worklet";
   const image = stickerImages[sticker.stickerId];
   if (!image) return;
 
+  const edgePx = image.width();
+  const scale = (sticker.scale * Math.min(size.width, size.height)) / edgePx;
   canvas.save();
   canvas.translate(sticker.x * size.width, sticker.y * size.height);
   canvas.rotate(sticker.rotation * DEGREES_PER_RADIAN, 0, 0);
-  drawCenteredImage(canvas, image, sticker.scale * Math.min(size.width, size.height));
+  canvas.scale(scale, scale);
+  // drawImageRectOptions would alias small stickers: its strict bounds disable mipmaps.
+  canvas.drawImageOptions(image, -edgePx / 2, -edgePx / 2, FilterMode.Linear, MipmapMode.Nearest);
   canvas.restore();
 }

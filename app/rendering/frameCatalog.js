@@ -12,6 +12,8 @@ import { createSweetsFrame } from "./frames/sweets";
 // `createShapes` receives a size whose shorter edge has this length. A longer edge gets more
 // repeats of each motif, so that nothing stretches.
 const SHORT_EDGE_UNITS = 100;
+// Every frame is opaque at least this far in from each edge.
+const OPAQUE_BORDER_UNITS = 5.8;
 
 const FRAMES = [
   { id: "rainbow", createShapes: createRainbowFrame },
@@ -28,10 +30,19 @@ const FRAMES = [
 
 export const FRAME_IDS = FRAMES.map((frame) => frame.id);
 
+function getUnitScale(size) {
+  return Math.min(size.width, size.height) / SHORT_EDGE_UNITS;
+}
+
+/** Returns how far in from each edge of `size` the frame hides the photo; 0 without a frame. */
+export function getOpaqueBorderWidth(frameId, size) {
+  return FRAME_IDS.includes(frameId) ? OPAQUE_BORDER_UNITS * getUnitScale(size) : 0;
+}
+
 /** Returns the frame as one shape that fits `size`; it is empty for a null or unknown `frameId`. */
 export function createFrameShape(frameId, size) {
   const frame = FRAMES.find(({ id }) => id === frameId);
-  const scale = Math.min(size.width, size.height) / SHORT_EDGE_UNITS;
+  const scale = getUnitScale(size);
   const sizeInUnits = { width: size.width / scale, height: size.height / scale };
   return { scale, children: frame ? frame.createShapes(sizeInUnits) : [] };
 }

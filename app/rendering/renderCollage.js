@@ -73,7 +73,7 @@ export async function renderCollage({ files, photoUris, frameId }) {
     }
     await runWithImageLoader(files, async (imageLoader) => {
       const stickerImages = await imageLoader.loadStickerImages(listFrameStickerIds(frameId));
-      drawShape(canvas, createFrameShape(frameId, PAGE_SIZE), stickerImages);
+      drawShape(canvas, createFrameShape(frameId, PAGE_SIZE), { stickerImages });
     });
   });
 }

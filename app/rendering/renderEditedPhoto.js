@@ -16,7 +16,7 @@ export function renderEditedPhoto({ files, sourceUri, recipe }) {
     ]);
     const size = getCappedSize(photo, MAX_EDGE_PX);
     return renderJpegBytes(size, (canvas) =>
-      drawEditRecipe(canvas, { photo, recipe, stickerImages, size }),
+      drawEditRecipe(canvas, { photo, recipe, stickerImages, size, isCullingEnabled: true }),
     );
   });
 }

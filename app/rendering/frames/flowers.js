@@ -1,7 +1,6 @@
 import {
   createBorderPath,
   createRoundedWindow,
-  createVerticalGradient,
   getCyclicValue,
   getNoise,
   listEdgePoints,
@@ -65,10 +64,7 @@ export function createFlowersFrame(size) {
   const { width, height } = size;
   const windowPath = createRoundedWindow(size, { inset: 7.5, radius: 8 });
   return [
-    {
-      path: createBorderPath(size, windowPath),
-      fill: createVerticalGradient(["#FFF2B0", "#D3F5BE"], 0, height),
-    },
+    { path: createBorderPath(size, windowPath), fill: "#EBF6B9" },
     { path: windowPath, stroke: "#FFFFFF", strokeWidth: 1 },
     ...createGarland(size),
     CORNER_BOUQUET,

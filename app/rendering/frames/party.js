@@ -1,6 +1,5 @@
 import {
   createBorderPath,
-  createEllipsePath,
   createRoundedWindow,
   createVerticalGradient,
   getCyclicValue,

@@ -23,11 +23,14 @@ function createBandWindow(size, bandIndex) {
 
 function createBands(size) {
   return [
-    { path: createBorderPath(size, createBandWindow(size, 0)), fill: OUTER_COLOR },
+    {
+      path: createBorderPath(size, createBandWindow(size, BAND_COLORS.length - 1)),
+      fill: OUTER_COLOR,
+    },
     ...BAND_COLORS.map((stroke, index) => ({
       path: createBandWindow(size, index),
       stroke,
-      // Bands overlap slightly, so that the photo cannot show between them.
+      // Bands overlap slightly, so that no seam shows between them.
       strokeWidth: BAND_WIDTH + 0.3,
     })),
     { path: createBandWindow(size, BAND_COLORS.length - 0.3), stroke: "#FFFFFF", strokeWidth: 0.8 },

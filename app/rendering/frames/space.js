@@ -1,6 +1,7 @@
 import {
   createBorderPath,
   createEllipsePath,
+  createRoundedWindow,
   createVerticalGradient,
   createWavyWindow,
   getCyclicValue,
@@ -67,6 +68,8 @@ function createSky(size) {
   return [
     {
       path: createBorderPath(size, innerWindow),
+      // The next layer covers the rest of this one.
+      clipPath: createRoundedWindow(size, { inset: 6.8, radius: 0 }),
       fill: createVerticalGradient(["#62D9FF", "#A07BFF", "#FF7AC6"], 0, size.height),
     },
     {
