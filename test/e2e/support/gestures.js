@@ -31,10 +31,12 @@ export function drag(page, from, to) {
   ]);
 }
 
-export function pinch(page, center, { fromDistance, toDistance }) {
-  return performGesture(page, (progress) =>
-    getOppositePoints(center, interpolate(fromDistance, toDistance, progress), 0),
-  );
+/** `driftX` moves the center sideways during the pinch. */
+export function pinch(page, center, { fromDistance, toDistance, driftX = 0 }) {
+  return performGesture(page, (progress) => {
+    const currentCenter = { x: center.x + driftX * progress, y: center.y };
+    return getOppositePoints(currentCenter, interpolate(fromDistance, toDistance, progress), 0);
+  });
 }
 
 /** Turns two touches clockwise around `center`. */
