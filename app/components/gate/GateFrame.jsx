@@ -14,6 +14,7 @@ export function GateFrame({
   title,
   message,
   headerAction,
+  background,
   overlay,
   onClose,
   children,
@@ -23,7 +24,7 @@ export function GateFrame({
   useBackPress(onClose);
 
   return (
-    <Screen overlay={overlay}>
+    <Screen background={background} overlay={overlay}>
       <View style={styles.header}>
         <IconButton
           icon="close"

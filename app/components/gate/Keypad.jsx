@@ -46,10 +46,10 @@ export function Keypad({ canSubmit, onDigit, onDelete, onSubmit }) {
         <Key
           label={t("gate.keypad.submit")}
           disabled={!canSubmit}
-          style={styles.submitKey}
+          style={canSubmit && styles.submitKey}
           onPress={onSubmit}
         >
-          <Icon name="arrow-forward" size={30} color={colors.onAccent} />
+          <Icon name="arrow-forward" size={30} color={canSubmit ? colors.onAccent : colors.text} />
         </Key>
       </View>
     </View>

@@ -2,7 +2,12 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
-  illustration: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  illustration: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingTop: spacing.md,
+  },
   picture: { transform: [{ rotate: "10deg" }] },
   content: { gap: spacing.lg },
   text: { gap: spacing.xs },
