@@ -16,6 +16,8 @@ body {
   position: relative;
   display: flex;
   overflow: clip;
+  /* A browser pan or zoom would cancel the app's gestures. A scroller re-enables its own pan. */
+  touch-action: none;
 }
 
 /* A phone's scroll indicators take no layout space. */
