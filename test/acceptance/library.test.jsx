@@ -165,7 +165,7 @@ describe("scheduled cleanup", () => {
 
     await openParentArea();
 
-    expect(screen.getByText("Cleanup removed 2 items")).toBeOnTheScreen();
+    expect(screen.getByText("2 items removed")).toBeOnTheScreen();
   });
 
   test("clears the notice when its card opens Recently removed", async () => {
@@ -175,7 +175,9 @@ describe("scheduled cleanup", () => {
     expect(getTiles()).toHaveLength(1);
     await press("Back");
 
-    expect(screen.queryByText(/^Cleanup removed/)).toBeNull();
+    expect(screen.queryByText("By automatic cleanup")).toBeNull();
+    await press("Close");
+    expect(screen.queryByTestId("gear-notice-dot")).toBeNull();
   });
 });
 

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { styles } from "./SelectableGrid.styles";
 import { SelectableTile } from "./SelectableTile";
@@ -22,8 +23,7 @@ export function SelectableGrid({ ids, header, selection, getBadge, onPreview }) 
       numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / TABLET_TILE_WIDTH))}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderItem={({ item: id }) => (
         <SelectableTile id={id} selection={selection} getBadge={getBadge} onPreview={onPreview} />
       )}

@@ -20,7 +20,7 @@ export function SelectableTile({ id, selection, getBadge, onPreview }) {
     .onStart(() => onPreview(id));
 
   return (
-    <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+    <GestureDetector gesture={longPressGesture}>
       <View style={styles.cell}>
         <MediaTile
           isRepeatable

@@ -26,7 +26,7 @@ export function SelectAllButton({ selection, ids }) {
       style={styles.selectAll}
       onPress={() => selection.getState().setSelectedIds(isAllSelected ? [] : ids)}
     >
-      <Text variant="button" color={colors.accent} maxFontSizeMultiplier={1.2}>
+      <Text variant="label" color={colors.accent}>
         {label}
       </Text>
     </Touchable>

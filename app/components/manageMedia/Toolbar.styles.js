@@ -7,7 +7,8 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.surface,
+    // A full-screen preview shows through.
+    backgroundColor: withOpacity(colors.surface, 0.85),
   },
   actions: {
     width: "100%",

@@ -5,8 +5,7 @@ import { useStorageWarnings } from "../../hooks/storage/useStorageWarnings";
 import { planCleanupAt, restoreAndFindAtRisk } from "../../stores/cleanupPlans";
 import { applyCleanup } from "../../stores/maintenance";
 import { colors } from "../../theme";
-import { RETENTION_DAYS, sumBytes } from "../../utils/cleanup";
-import { formatBytes } from "../../utils/format";
+import { RETENTION_DAYS } from "../../utils/cleanup";
 import { ParentSheet } from "../parent/ParentSheet";
 import { AtRiskSheet } from "./AtRiskSheet";
 import { RemovalSheet } from "./RemovalSheet";
@@ -41,7 +40,7 @@ function PreviewSheet({ items, onApplied, onClose }) {
   return (
     <RemovalSheet
       icon="sparkles"
-      title={t("storage.cleanup.previewTitle", { count, size: formatBytes(sumBytes(items)) })}
+      title={t("storage.cleanup.previewTitle", { count })}
       message={t("storage.retention", { count, dayCount: RETENTION_DAYS })}
       failureTitle={t("storage.removalFailed")}
       items={items}

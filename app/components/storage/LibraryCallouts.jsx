@@ -4,7 +4,7 @@ import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLowSpace } from "../../hooks/useLowSpace";
 import { selectBursts, selectUnsavedFavouriteIds } from "../../stores/librarySelectors";
 import { colors } from "../../theme";
-import { RETENTION_DAYS, sumBytes } from "../../utils/cleanup";
+import { sumBytes } from "../../utils/cleanup";
 import { formatBytes } from "../../utils/format";
 import { Callout } from "../parent/Callout";
 
@@ -40,8 +40,8 @@ export function LibraryCallouts() {
         <Callout
           icon="sparkles"
           color={colors.blue}
-          title={t("storage.cleanup.resultTitle", { count: unseenCleanupCount })}
-          message={t("storage.callouts.cleanup.message", { dayCount: RETENTION_DAYS })}
+          title={t("manageMedia.removed", { count: unseenCleanupCount })}
+          message={t("storage.callouts.cleanup.message")}
           action={createLink("cleanup", "RecentlyRemoved")}
         />
       )}

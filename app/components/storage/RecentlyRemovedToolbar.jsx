@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useSelectedCount } from "../../hooks/manageMedia/useSelection";
 import { Toolbar, ToolbarButton } from "../manageMedia/Toolbar";
 import { Button } from "../parent/Button";
+import { styles } from "./RecentlyRemovedToolbar.styles";
 
 export function RecentlyRemovedToolbar({ selection, isRestoring, onRestore, onPreview, onErase }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function RecentlyRemovedToolbar({ selection, isRestoring, onRestore, onPr
         tone="danger"
         label={t("storage.erase.action")}
         disabled={disabled}
+        style={styles.erase}
         onPress={onErase}
       />
     </Toolbar>

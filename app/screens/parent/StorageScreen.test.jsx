@@ -165,7 +165,7 @@ describe("low space", () => {
   function renderWithLowSpace(items) {
     const services = createFakeServices();
     services.files.setFreeBytes(199_000_000);
-    return renderParentScreen("Make space", { services, items });
+    return renderParentScreen("Fix", { services, items });
   }
 
   test("erases Recently removed and measures the free space again", async () => {
@@ -179,7 +179,7 @@ describe("low space", () => {
     await press("Erase 1 item");
 
     expect(getStoredItems(services)).toEqual([activeItem]);
-    expect(screen.queryByText("The phone is almost full")).toBeNull();
+    expect(screen.queryByText("Phone almost full")).toBeNull();
   });
 
   test("links to Manage media when there is nothing to erase", async () => {

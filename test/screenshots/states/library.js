@@ -11,6 +11,7 @@ const BURSTS = { items: 12, burst: 24 };
 const LARGE_TEXT = { ...GALLERY, burst: 24, textScale: 2 };
 
 const selectThree = (page) => tapTiles(page, 0, 1, 4);
+const selectVideo = (page) => tapTiles(page, 2);
 const failWrites = (page) => updateScenario(page, { writes: "failing", freeMb: 0 });
 
 /** Each of `steps` is the name of a control to tap, or a function of the page. */
@@ -35,7 +36,7 @@ export const states = [
   createState("manage", GALLERY, MANAGE, selectThree),
   createState("manage-empty", {}, MANAGE),
   createState("manage-large-text", LARGE_TEXT, MANAGE),
-  createState("manage-preview", GALLERY, MANAGE, "Preview"),
+  createState("manage-preview", GALLERY, MANAGE, selectVideo, "Preview"),
   createState("delete", GALLERY, MANAGE, selectThree, "Delete"),
   createState("delete-undo", BURSTS, MANAGE, selectThree, "Delete", "Delete 3 items"),
   createState(
