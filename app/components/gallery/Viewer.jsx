@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Animated from "react-native-reanimated";
 import { useStarToggle } from "../../hooks/gallery/useStarToggle";
 import { useInitialTabItemIds } from "../../hooks/gallery/useTabItemIds";
 import { useVideoPlayback } from "../../hooks/gallery/useVideoPlayback";
@@ -52,16 +51,15 @@ export function Viewer({ initialItemId, tab, tileFrame, onClosed, onOpenCamera, 
         )
       }
     >
-      <Animated.View style={[styles.controls, transition.fadeStyle]}>
-        <ViewerControls
-          item={item}
-          playback={playback}
-          onBack={transition.closeViewer}
-          onOpenCamera={onOpenCamera}
-          onToggleStar={star.toggleStar}
-          onEdit={() => onEdit(item)}
-        />
-      </Animated.View>
+      <ViewerControls
+        item={item}
+        playback={playback}
+        fadeStyle={transition.fadeStyle}
+        onBack={transition.closeViewer}
+        onOpenCamera={onOpenCamera}
+        onToggleStar={star.toggleStar}
+        onEdit={() => onEdit(item)}
+      />
     </Screen>
   );
 }

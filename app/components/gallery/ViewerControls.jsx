@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { formatDay } from "../../utils/formatDay";
 import { ActionButton } from "../common/ActionButton";
 import { IconButton } from "../common/IconButton";
@@ -8,14 +9,22 @@ import { Text } from "../common/Text";
 import { StarButton } from "./StarButton";
 import { styles } from "./ViewerControls.styles";
 
-export function ViewerControls({ item, playback, onBack, onOpenCamera, onToggleStar, onEdit }) {
+export function ViewerControls({
+  item,
+  playback,
+  fadeStyle,
+  onBack,
+  onOpenCamera,
+  onToggleStar,
+  onEdit,
+}) {
   const { t } = useTranslation();
   const isVideo = item.kind === "video";
   const playbackAction = playback.player.isPlaying ? "pause" : "play";
 
   return (
     <>
-      <View style={styles.header}>
+      <Animated.View style={[styles.header, fadeStyle]}>
         <IconButton icon="arrow-back" tone="overlay" label={t("common.back")} onPress={onBack} />
         <View style={styles.day}>
           <Text role="heading" variant="subheading" align="center">
@@ -28,8 +37,8 @@ export function ViewerControls({ item, playback, onBack, onOpenCamera, onToggleS
           label={t("common.camera")}
           onPress={onOpenCamera}
         />
-      </View>
-      <View style={styles.footer}>
+      </Animated.View>
+      <Animated.View style={[styles.footer, fadeStyle]}>
         {isVideo && (
           <View key={item.id} style={styles.progress}>
             <ProgressBar label={t("gallery.videoProgress")} progress={playback.progress} />
@@ -55,7 +64,7 @@ export function ViewerControls({ item, playback, onBack, onOpenCamera, onToggleS
             />
           )}
         </View>
-      </View>
+      </Animated.View>
     </>
   );
 }

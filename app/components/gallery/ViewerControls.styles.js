@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.overlay,
   },
   footer: {
+    marginTop: "auto",
     width: "100%",
     maxWidth: sizes.maxDialogWidth,
     alignSelf: "center",
