@@ -44,7 +44,9 @@ export function ViewerStage({ item, tileFrame, transition: { progress, fadeStyle
       <Animated.View style={[styles.layer, fadeStyle]}>
         <BlurredBackdrop item={item} />
       </Animated.View>
-      <Animated.View style={[styles.layer, pagesStyle]}>{children}</Animated.View>
+      <Animated.View testID="viewer-pages" style={[styles.layer, pagesStyle]}>
+        {children}
+      </Animated.View>
       {isExpanding && <ExpandingTile item={item} tileFrame={tileFrame} progress={progress} />}
     </>
   );
