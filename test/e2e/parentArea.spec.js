@@ -18,7 +18,7 @@ test("a new PIN is required after a restart", async ({ page }) => {
 });
 
 test("Back on the gate of an expired session returns to the Camera", async ({ page }) => {
-  await openApp(page, { platform: "android" });
+  await openApp(page, { os: "android" });
   await openParentArea(page, "Privacy & support", "Contact support");
   await getControls(page, "Message").fill("An unfinished message");
   await expireSession(page);

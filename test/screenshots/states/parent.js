@@ -85,5 +85,5 @@ export const states = [
   createState("parent-licences", LICENCES_PATH),
   createState("parent-licence-text", [...LICENCES_PATH, "Fluent Emoji"]),
   createState("parent-notes-ios", ["Notes"]),
-  createState("parent-notes-android", ["Notes"], { platform: "android" }),
+  createState("parent-notes-android", ["Notes"], { os: "android" }),
 ].map((state) => ({ ...state, audience: "parent" }));
