@@ -28,7 +28,10 @@ export function clipToVisibleSticker(canvas, { sticker, size }) {
   clipStickerRegion(canvas, { sticker, size, regionName: "visible", clipOp: ClipOp.Intersect });
 }
 
-/** Excludes the part of the photo that the frame and the stickers of `recipe` cover. */
+/**
+ * Excludes the part of the photo that the frame and the stickers of `recipe` cover. Use it for the
+ * photo only: anti-aliased paths draw several times slower through so complex a clip.
+ */
 export function clipToVisiblePhoto(canvas, { recipe, size }) {
   const inset = Math.floor(getOpaqueBorderWidth(recipe.frameId, size));
   canvas.clipRect(
