@@ -13,6 +13,9 @@ import { advanceTime, restartApp, runAndSettle } from "../../test/support/render
 import { MIN_FREE_BYTES } from "../stores/spaceStore";
 import { EMPTY_RECIPE } from "../utils/editRecipe";
 
+// CanvasKit would spend most of each test on the 20 thumbnails.
+jest.mock("../rendering/renderTrayThumbnail");
+
 const SUNNY_RECIPE = { ...EMPTY_RECIPE, filterId: "sunny" };
 
 describe("saving", () => {
@@ -32,6 +35,14 @@ describe("saving", () => {
     await saveEdit();
 
     expect(savingText).not.toBeNull();
+  });
+
+  test("the Viewer opens on the saved edit", async () => {
+    await renderEditor();
+    await pressControls("Sunny");
+    await saveEdit();
+
+    expect(screen.getByLabelText("Photo 1 of 2")).toBeOnTheScreen();
   });
 
   test("a repeated tap saves once", async () => {

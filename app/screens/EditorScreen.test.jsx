@@ -11,16 +11,26 @@ import {
   sendTouches,
 } from "../../test/support/editor";
 import { createMediaItem } from "../../test/support/mediaFixtures";
-import { runAndSettle } from "../../test/support/renderApp";
+import { press, runAndSettle } from "../../test/support/renderApp";
 import { touchDown, touchMove, touchUp } from "../../test/support/touches";
 import { BRUSH_COLORS, BRUSH_WIDTHS, DEFAULT_BRUSH } from "../components/editor/brushOptions";
+import { FILTER_IDS } from "../rendering/filterCatalog";
+import { FRAME_IDS } from "../rendering/frameCatalog";
 import { EMPTY_RECIPE, MAX_POINT_COUNT, MAX_STICKER_COUNT } from "../utils/editRecipe";
 import { createSticker } from "../utils/stickerGeometry";
+
+// CanvasKit would spend most of each test on the 20 thumbnails.
+jest.mock("../rendering/renderTrayThumbnail", () => ({
+  renderTrayThumbnail: async ({ filterId, frameId }) => `data:,${filterId ?? frameId ?? "none"}`,
+}));
 
 const DISCARD_TITLE = "Throw away changes?";
 const DRAG_FROM_CENTER = [touchDown(0, 150, 200), touchMove(0, 75, 100), touchUp(0)];
 
 const isEditorOpen = () => screen.queryByLabelText("Save", { hidden: true }) !== null;
+
+// Queries see a handle's initial style, which is hidden, and not its animated style.
+const pressHandle = (name) => press(screen.getByLabelText(name, { hidden: true }));
 
 function renderEditorWithDraft(recipeFields) {
   const item = createMediaItem();
@@ -60,14 +70,14 @@ describe("loading", () => {
 
 describe("tools", () => {
   test.each([
-    ["Filters", 9],
-    ["Frames", 11],
-  ])("%s shows %i different thumbnails", async (tabName, expectedCount) => {
+    ["Filters", FILTER_IDS],
+    ["Frames", FRAME_IDS],
+  ])("%s shows a thumbnail for None and for each preset", async (tabName, presetIds) => {
     await renderEditor();
     await pressControls(tabName);
 
     const uris = screen.getAllByTestId("preset-thumbnail").map(({ props }) => props.source[0].uri);
-    expect(new Set(uris).size).toBe(expectedCount);
+    expect(uris).toEqual(["none", ...presetIds].map((presetId) => `data:,${presetId}`));
   });
 
   test("a stroke uses the selected colour and width", async () => {
@@ -104,7 +114,8 @@ describe("tools", () => {
 
   test("a screen reader can remove the selected sticker", async () => {
     const services = await renderEditor();
-    await pressControls("Stickers", "Crown", "Sunglasses", "Remove sticker");
+    await pressControls("Stickers", "Crown", "Sunglasses");
+    await pressHandle("Remove sticker");
     await saveEdit();
 
     expect((await readNewestRecipe(services)).stickers).toMatchObject([{ stickerId: "crown" }]);
@@ -112,7 +123,8 @@ describe("tools", () => {
 
   test("a screen reader can enlarge the selected sticker", async () => {
     const services = await renderEditor();
-    await pressControls("Stickers", "Crown", "Make sticker bigger");
+    await pressControls("Stickers", "Crown");
+    await pressHandle("Make sticker bigger");
     await saveEdit();
 
     const { stickers } = await readNewestRecipe(services);
@@ -188,6 +200,10 @@ describe("limits", () => {
 });
 
 describe("leaving", () => {
+  // The navigator subscribes to React Native's BackHandler, not to the system service.
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressAndroidBack = () => runAndSettle(addBackListener.mock.lastCall[1]);
+
   test("Cancel closes at once when the only change was reverted", async () => {
     await renderEditor();
     await pressControls("Sunny", "None", "Cancel");
@@ -203,14 +219,20 @@ describe("leaving", () => {
   });
 
   test("Android Back with changes asks", async () => {
-    // The navigator subscribes to React Native's BackHandler, not to the system service.
-    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
     await renderEditor();
     await pressControls("Sunny");
-    const [, handleBackPress] = addEventListener.mock.lastCall;
-    await runAndSettle(handleBackPress);
+    await pressAndroidBack();
 
     expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
+  });
+
+  test("Android Back does nothing during a save", async () => {
+    const { files } = await renderEditor();
+    files.writeTemporaryFile.mockReturnValueOnce(new Promise(() => {}));
+    await pressControls("Sunny", "Save");
+    await pressAndroidBack();
+
+    expect(screen.getByText("Saving your picture…")).toBeOnTheScreen();
   });
 
   test("Keep going returns to the changes", async () => {

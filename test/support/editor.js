@@ -18,12 +18,6 @@ const HANDLER_NAMES = {
   cancel: "onTouchesCancelled",
 };
 
-// CanvasKit is loaded outside the test's realm, and accepts only that realm's arrays as colours.
-const { Matrix, Shader } = globalThis.CanvasKit;
-const { MakeLinearGradient } = Shader;
-Shader.MakeLinearGradient = (start, end, colors, ...options) =>
-  MakeLinearGradient(start, end, Matrix.identity().constructor.from(colors), ...options);
-
 /** Goes from the Viewer to the Editor, and lays its stage out if the photo loads. */
 export async function pressEdit() {
   await press("Edit");

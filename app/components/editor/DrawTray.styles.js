@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.maxDialogWidth,
     alignSelf: "center",
-    justifyContent: "space-between",
+    justifyContent: "space-around",
     paddingHorizontal: spacing.md,
   },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },

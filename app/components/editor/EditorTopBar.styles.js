@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors, radii, spacing } from "../../theme";
 
-const SAVE_BUTTON_WIDTH = 84;
 // Extends the touch target of Save to 72 pt, above and below its face.
 const SAVE_BUTTON_PADDING = 6;
 
@@ -14,8 +13,9 @@ export const styles = StyleSheet.create({
   },
   start: { flex: 1, alignItems: "flex-start" },
   end: { flex: 1, alignItems: "flex-end" },
-  saveButton: { width: SAVE_BUTTON_WIDTH, paddingVertical: SAVE_BUTTON_PADDING },
+  saveButton: { paddingVertical: SAVE_BUTTON_PADDING },
   saveFace: {
+    aspectRatio: 1.4,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.md,

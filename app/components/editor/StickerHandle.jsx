@@ -11,18 +11,18 @@ const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 /**
  * The "remove" or "resize" handle. The canvas gesture takes its touches, because a drag or a pinch
- * may start on it; `onActivate` is for screen readers, which skip it while it is transparent.
+ * may start on it; `onActivate` is for screen readers.
  */
 export function StickerHandle({ name, selectedSticker, photoRect, onActivate }) {
   const { t } = useTranslation();
 
   const positionStyle = useAnimatedStyle(() => {
     const sticker = selectedSticker.get();
-    if (!sticker) return { opacity: 0 };
+    if (!sticker) return { display: "none" };
 
     const center = getHandleCenter(sticker, name, photoRect);
     return {
-      opacity: 1,
+      display: "flex",
       transform: [
         { translateX: center.x - HANDLE_HIT_RADIUS },
         { translateY: center.y - HANDLE_HIT_RADIUS },

@@ -15,7 +15,7 @@ import { ToolTabs } from "./ToolTabs";
 /** The tray of the tool `toolId`, above the tabs that change the tool. */
 export function ToolPanel({ session, editor, toolId, brush, onToolChange, onBrushChange }) {
   const { insets } = useScreenLayout();
-  const { cellSize, hasSidePanel } = useEditorLayout();
+  const { trayHeight, hasSidePanel } = useEditorLayout();
   const { filterUris, frameUris } = useTrayThumbnails(session);
   const { recipe } = editor;
   const bottomPanelStyle = [styles.bottomPanel, { paddingBottom: insets.bottom }];
@@ -24,7 +24,7 @@ export function ToolPanel({ session, editor, toolId, brush, onToolChange, onBrus
     <View style={[styles.panel, hasSidePanel ? styles.sidePanel : bottomPanelStyle]}>
       <Animated.View
         key={toolId}
-        style={[hasSidePanel ? styles.sideTray : { height: 2 * cellSize }, fadeIn]}
+        style={[hasSidePanel ? styles.sideTray : { height: trayHeight }, fadeIn]}
       >
         {toolId === "filters" && (
           <PresetTray

@@ -5,6 +5,9 @@ import { SIDE_TRAY_WIDTH, useEditorLayout } from "../../hooks/editor/useEditorLa
 import { splitIntoBatches } from "../../utils/batches";
 import { styles } from "./TrayList.styles";
 
+// Enough columns of stickers to fill a tablet's width in the first frame.
+const INITIAL_GROUP_COUNT = 12;
+
 /**
  * A scrolling grid of `items`, each `itemWidth` wide: `rowCount` rows that scroll sideways, or full
  * rows that scroll down in a side panel. A sideways list opens with `initialIndex` in its centre.
@@ -31,7 +34,7 @@ export function TrayList({ items, itemWidth, rowCount = 1, initialIndex = 0, rol
       renderItem={({ item: group }) => (
         <View style={hasSidePanel ? styles.row : styles.column}>{group.map(renderItem)}</View>
       )}
-      initialNumToRender={12}
+      initialNumToRender={INITIAL_GROUP_COUNT}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
       onLayout={scrollToInitialItem}

@@ -3,6 +3,6 @@ import { spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md },
-  column: { height: "100%", justifyContent: "center" },
-  row: { flexDirection: "row", paddingBottom: spacing.sm },
+  column: { justifyContent: "center" },
+  row: { flexDirection: "row", paddingBottom: spacing.xs },
 });

@@ -1,19 +1,31 @@
+import { spacing } from "../../theme";
 import { useScreenLayout } from "../useScreenLayout";
 
 export const SIDE_TRAY_WIDTH = 360;
 
 const MIN_TABLET_EDGE = 600;
+const CARD_NAME_HEIGHT = 28;
 
-// A tray is two cells high. A cell holds a sticker or a colour; a card, a filter or a frame.
-const NARROW_SIZES = { cellSize: 52, cardSize: 76, tabHeight: 56 };
-const PHONE_SIZES = { cellSize: 66, cardSize: 88, tabHeight: 72 };
+// A cell holds a sticker; a card holds a filter or a frame.
+const NARROW_SIZES = { cellSize: 56, cardSize: 68, tabHeight: 56 };
+const PHONE_SIZES = { cellSize: 68, cardSize: 84, tabHeight: 72 };
 const TABLET_SIZES = { cellSize: 72, cardSize: 120, tabHeight: 80 };
 
-/** Returns the sizes of the tool panel, which is beside the photo in landscape and below it otherwise. */
+/** Adjusts `itemSize` so that the window's edge halves an item, which shows that a tray scrolls. */
+function fitItemSize(itemSize, windowWidth) {
+  const visibleWidth = windowWidth - spacing.md;
+  return Math.round(visibleWidth / (Math.floor(visibleWidth / itemSize) + 0.5));
+}
+
+/** Returns the sizes of the tool panel: beside the photo in landscape, and below it otherwise. */
 export function useEditorLayout() {
   const { width, height, isNarrow, isLandscape } = useScreenLayout();
   const phoneSizes = isNarrow ? NARROW_SIZES : PHONE_SIZES;
-  const isTablet = Math.min(width, height) >= MIN_TABLET_EDGE;
+  const sizes = Math.min(width, height) >= MIN_TABLET_EDGE ? TABLET_SIZES : phoneSizes;
+  if (isLandscape) return { ...sizes, hasSidePanel: true };
 
-  return { ...(isTablet ? TABLET_SIZES : phoneSizes), hasSidePanel: isLandscape };
+  const cellSize = fitItemSize(sizes.cellSize, width);
+  const cardSize = fitItemSize(sizes.cardSize, width);
+  const trayHeight = Math.max(2 * cellSize, cardSize + CARD_NAME_HEIGHT);
+  return { ...sizes, cellSize, cardSize, trayHeight, hasSidePanel: false };
 }
