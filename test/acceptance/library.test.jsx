@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { delayNextCall } from "../support/delayNextCall";
+import { getTiles } from "../support/gallery";
 import {
-  getStoredItems,
   getStoredRemovedIds,
-  getTiles,
   pressTiles,
   renderParentScreen,
   returnToForegroundAfterDays,
-  suspendNextCall,
 } from "../support/library";
 import { createMediaItem, createMediaItems, getTimestampDaysAgo } from "../support/mediaFixtures";
 import { openParentArea } from "../support/parentArea";
-import { advanceTime, press, renderApp, restartApp } from "../support/renderApp";
+import { advanceTime, press, renderApp, restartApp, runAndSettle } from "../support/renderApp";
+import { getStoredItems } from "../support/storedItems";
 
 describe("acceptance 7: cleanup enforces the count limit", () => {
   test("removes the oldest unstarred item after a 51st photo", async () => {
@@ -138,11 +138,11 @@ describe("scheduled cleanup", () => {
   test("waits until the records have loaded", async () => {
     const services = createFakeServices();
     const settings = createWeeklySettings(8);
-    const finishLoading = suspendNextCall(services.keyValueStore.multiGet);
+    const finishLoading = delayNextCall(services.keyValueStore.multiGet);
     await renderApp({ services, items: [createOldItem()], settings });
     expect(services.keyValueStore.getJson("settings")).toMatchObject(settings);
 
-    await finishLoading();
+    await runAndSettle(finishLoading);
 
     expect(getStoredRemovedIds(services)).toHaveLength(1);
   });
@@ -188,11 +188,11 @@ describe.each([
 ])("$rowName before the records have loaded", ({ rowName, loadedText }) => {
   test("shows a loading indicator, then its content", async () => {
     const services = createFakeServices();
-    const finishLoading = suspendNextCall(services.keyValueStore.multiGet);
+    const finishLoading = delayNextCall(services.keyValueStore.multiGet);
     await renderParentScreen(rowName, { services, items: createMediaItems(1) });
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 
-    await finishLoading();
+    await runAndSettle(finishLoading);
 
     expect(screen.getByText(loadedText)).toBeOnTheScreen();
   });

@@ -2,7 +2,8 @@ import { ManageMediaToolbar } from "../../app/components/manageMedia/ManageMedia
 import { SelectableGrid } from "../../app/components/manageMedia/SelectableGrid";
 import { SelectableTile } from "../../app/components/manageMedia/SelectableTile";
 import { useSaveToPhotos } from "../../app/hooks/manageMedia/useSaveToPhotos";
-import { getStoredRemovedIds, getTiles, pressTiles, renderParentScreen } from "../support/library";
+import { getTiles } from "../support/gallery";
+import { getStoredRemovedIds, pressTiles, renderParentScreen } from "../support/library";
 import { createMediaItems } from "../support/mediaFixtures";
 import { press } from "../support/renderApp";
 

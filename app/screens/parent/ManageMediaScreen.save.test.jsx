@@ -1,17 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import {
-  getStoredItems,
-  getTiles,
-  renderParentScreen,
-  suspendNextCall,
-} from "../../../test/support/library";
+import { delayNextCall } from "../../../test/support/delayNextCall";
+import { getTiles } from "../../../test/support/gallery";
+import { renderParentScreen } from "../../../test/support/library";
 import {
   createMediaItem,
   createMediaItems,
   getTimestampDaysAgo,
 } from "../../../test/support/mediaFixtures";
 import { solveGate } from "../../../test/support/parentArea";
-import { advanceTime, press } from "../../../test/support/renderApp";
+import { advanceTime, press, runAndSettle } from "../../../test/support/renderApp";
+import { getStoredItems } from "../../../test/support/storedItems";
 import { isUnsaved } from "../../utils/mediaItems";
 
 const SESSION_DURATION_MS = 5 * 60_000;
@@ -119,7 +117,7 @@ describe("Save to Photos when one of five exports fails", () => {
 describe("Save to Photos while an export is pending", () => {
   async function startPendingSave() {
     const services = await renderWithAllSelected(createMediaItems(3));
-    const finishExport = suspendNextCall(services.photoLibrary.saveFile);
+    const finishExport = delayNextCall(services.photoLibrary.saveFile);
     await press("Save to Photos");
     return { ...services, finishExport };
   }
@@ -128,8 +126,8 @@ describe("Save to Photos while an export is pending", () => {
     const { photoLibrary, finishExport } = await startPendingSave();
     expect(screen.getByText("1 of 3")).toBeOnTheScreen();
 
-    suspendNextCall(photoLibrary.saveFile);
-    await finishExport();
+    delayNextCall(photoLibrary.saveFile);
+    await runAndSettle(finishExport);
 
     expect(screen.getByText("2 of 3")).toBeOnTheScreen();
     expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 33 });
@@ -139,7 +137,7 @@ describe("Save to Photos while an export is pending", () => {
     const { photoLibrary, finishExport } = await startPendingSave();
 
     await press("Cancel");
-    await finishExport();
+    await runAndSettle(finishExport);
     await press("Done");
 
     expect(photoLibrary.getSavedUris()).toHaveLength(1);
@@ -151,7 +149,7 @@ describe("Save to Photos while an export is pending", () => {
     jest.setSystemTime(Date.now() + SESSION_DURATION_MS);
     await advanceTime(1000);
 
-    await finishExport();
+    await runAndSettle(finishExport);
     await solveGate();
 
     expect(screen.getByText("3 items saved to Photos")).toBeOnTheScreen();

@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { getTiles } from "../../../test/support/gallery";
 import {
-  getStoredItems,
   getStoredRemovedIds,
-  getTiles,
   pressTiles,
   renderParentScreen,
   returnToForegroundAfterDays,
@@ -11,6 +10,7 @@ import { createMediaItem, getTimestampDaysAgo } from "../../../test/support/medi
 import { SAMPLE_RECIPE } from "../../../test/support/mediaStoreSetup";
 import { solveGate } from "../../../test/support/parentArea";
 import { press } from "../../../test/support/renderApp";
+import { getStoredItems } from "../../../test/support/storedItems";
 
 function createRemovedItem({ removedDaysAgo = 1, ageDays = 10 } = {}) {
   return createMediaItem({
