@@ -1,5 +1,4 @@
 import sharp from "sharp";
-import "./skiaSetup";
 
 const CHANNEL_COUNT = 3;
 // JPEG compression shifts a flat colour by a few levels.
