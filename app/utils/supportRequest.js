@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-export const SUPPORT_TOPICS = ["problem", "question", "idea", "privacy"];
+export const SUPPORT_TOPICS = ["problem", "question", "idea"];
 export const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 5000;
 

@@ -4,16 +4,18 @@ import parentStrings from "../../app/locales/en/parent.json";
 import COUNTER_KEYS from "../../server/usageCounterKeys.json";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createFakeUsageService } from "../fakes/usageClient";
-import { createMediaItems } from "../support/mediaFixtures";
+import { pressEdit, renderViewer } from "../support/editor";
 import { openParentArea, skipTime } from "../support/parentArea";
 import { advanceTime, press, renderApp, restartApp, runAndSettle } from "../support/renderApp";
 
 const SWITCH_NAME = "Share usage counts";
+// Longer than a transition and the shortest recording.
+const PRESS_INTERVAL_MS = 1500;
 
 async function pressEach(...controlNames) {
   for (const controlName of controlNames) {
     await press(controlName);
-    await advanceTime(1500);
+    await advanceTime(PRESS_INTERVAL_MS);
   }
 }
 
@@ -22,21 +24,45 @@ async function returnFromBackground({ system }) {
   await runAndSettle(() => system.setAppState("active"));
 }
 
+/** Captures, stars, edits, plays a slideshow and exports, then returns to the app 2 days later. */
+async function runAppTour(settings) {
+  const services = await renderViewer({ settings });
+  await pressEach("Star");
+  await pressEdit();
+  await pressEach("Sunny", "Save", "Back", "Slideshow", "Slideshow, playing", "Camera");
+  await pressEach("Take photo", "Video mode", "Start recording", "Stop recording");
+  await openParentArea("Usage sharing", "Back", "Privacy & support", "Back");
+  await pressEach("Review", "Save to Photos");
+  await skipTime(2 * millisecondsInDay);
+  await returnFromBackground(services);
+  return services;
+}
+
 describe("acceptance 11: with usage sharing off, the app makes no request", () => {
-  test("using every feature creates no client, request or stored count", async () => {
+  test("a tour of the app creates no client, request or stored count", async () => {
     const fetchSpy = jest.spyOn(globalThis, "fetch").mockRejectedValue(new Error("fetch: blocked"));
-    const services = await renderApp({ items: createMediaItems(2) });
 
-    await pressEach("Video mode", "Start recording", "Stop recording", "Photo mode", "Take photo");
-    await pressEach("Gallery");
-    await pressEach(screen.getAllByTestId("media-tile")[0], "Star", "Back", "Camera");
-    await openParentArea("Usage sharing", "Back", "Privacy & support", "Back", "Close");
-    await skipTime(2 * millisecondsInDay);
-    await returnFromBackground(services);
+    const { keyValueStore, usage } = await runAppTour();
 
-    expect(services.usage.createClient).not.toHaveBeenCalled();
+    expect(usage.createClient).not.toHaveBeenCalled();
     expect(fetchSpy).not.toHaveBeenCalled();
-    expect(services.keyValueStore.getJson("usageCounters")).toBeNull();
+    expect(keyValueStore.getJson("usageCounters")).toBeNull();
+  });
+
+  test("the same tour with sharing on sends one request", async () => {
+    const { usage } = await runAppTour({ usageSharing: true });
+
+    expect(usage.posts.map((post) => post.counts)).toEqual([
+      {
+        item_starred: 1,
+        edit_saved: 1,
+        filter_applied: 1,
+        slideshow_played: 1,
+        photo_taken: 1,
+        video_recorded: 1,
+        item_saved_to_library: 1,
+      },
+    ]);
   });
 
   test("counts from before switching off are not sent after a restart", async () => {

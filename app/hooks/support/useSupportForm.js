@@ -25,7 +25,7 @@ async function openSupportSheet({ mail, sharing, system }, { subject, body }) {
 }
 
 /** `outcome` is null, "composed", "shared", "sharedWithoutMailAccount" or "failed". */
-export function useSupportForm() {
+export function useSupportForm({ onTopicError }) {
   const { t } = useTranslation();
   const services = useServices();
   const { draft, updateDraft, clearDraft } = useSupportDraft();
@@ -38,6 +38,7 @@ export function useSupportForm() {
     setWasSubmitted(true);
     if (Object.keys(errorCodes).length > 0) {
       services.haptics.playWarning();
+      if (errorCodes.topic) onTopicError();
       return;
     }
 

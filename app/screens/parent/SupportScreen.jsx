@@ -11,15 +11,18 @@ import { SupportIntro } from "../../components/support/SupportIntro";
 import { SupportOutcome } from "../../components/support/SupportOutcome";
 import { useServices } from "../../context/AppContext";
 import { useIsSessionExpired } from "../../context/SessionExpiredContext";
-import { useScrollAboveKeyboard } from "../../hooks/support/useScrollAboveKeyboard";
+import { useFormScroll } from "../../hooks/support/useFormScroll";
 import { useSupportForm } from "../../hooks/support/useSupportForm";
 import { colors } from "../../theme";
 
 export function SupportScreen({ navigation }) {
   const { t } = useTranslation();
   const { supportEmail } = useServices().system;
-  const { draft, errorCodes, outcome, changeFields, submitForm, clearForm } = useSupportForm();
-  const { scrollViewRef, onFieldLayout } = useScrollAboveKeyboard();
+  const { scrollViewRef, onFieldLayout, scrollToTop } = useFormScroll();
+  const { draft, errorCodes, outcome, changeFields, submitForm, clearForm } = useSupportForm({
+    // With large text, the topic is off screen while the submit button is visible.
+    onTopicError: scrollToTop,
+  });
   const isSessionExpired = useIsSessionExpired();
   const [blockedAction, setBlockedAction] = useState(null);
   const channelKey = supportEmail ? "parent.support.mail" : "parent.support.share";

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { Keyboard } from "react-native";
 
 /** Scrolls the field that reports to `onFieldLayout` to the top when the keyboard opens. */
-export function useScrollAboveKeyboard() {
+export function useFormScroll() {
   const scrollViewRef = useRef(null);
   const fieldOffsetRef = useRef(0);
 
@@ -17,5 +17,9 @@ export function useScrollAboveKeyboard() {
     fieldOffsetRef.current = event.nativeEvent.layout.y;
   }
 
-  return { scrollViewRef, onFieldLayout };
+  function scrollToTop() {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
+  return { scrollViewRef, onFieldLayout, scrollToTop };
 }
