@@ -1,11 +1,10 @@
-import { createPicture } from "@shopify/react-native-skia";
 import { useEffect } from "react";
 import { useSharedValue } from "react-native-reanimated";
-import { scheduleOnUI } from "react-native-worklets";
 import { drawEditRecipe } from "../../rendering/drawEditRecipe";
 import { waitForPaint } from "./paintScheduling";
+import { recordPicture } from "./recordPicture";
 
-const createEmptyPicture = () => createPicture(() => {});
+const createEmptyPicture = () => recordPicture(() => {});
 
 /** Returns a shared Picture of the layers below the stickers, recorded once for each change. */
 export function useBasePicture({ photo, recipe, stickerImages, photoRect }) {
@@ -14,7 +13,7 @@ export function useBasePicture({ photo, recipe, stickerImages, photoRect }) {
   const basePicture = useSharedValue(createEmptyPicture);
 
   useEffect(() => {
-    const picture = createPicture((canvas) =>
+    const picture = recordPicture((canvas) =>
       drawEditRecipe(canvas, {
         photo,
         recipe: { filterId, frameId, strokes, stickers: [] },
@@ -22,10 +21,7 @@ export function useBasePicture({ photo, recipe, stickerImages, photoRect }) {
         size: { width, height },
       }),
     );
-    scheduleOnUI(() => {
-      "worklet";
-      basePicture.set(picture);
-    });
+    basePicture.set(picture);
 
     return () => {
       waitForPaint().then(() => picture.dispose());

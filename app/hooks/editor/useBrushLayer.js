@@ -1,4 +1,3 @@
-import { createPicture } from "@shopify/react-native-skia";
 import { useEffect, useState } from "react";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
@@ -9,6 +8,7 @@ import {
   INITIAL_BRUSH_STATE,
   listLiveStrokes,
 } from "../../utils/brushGesture";
+import { recordPicture } from "./recordPicture";
 import { useReplacedPictureDisposal } from "./useReplacedPictureDisposal";
 
 /**
@@ -21,7 +21,7 @@ export function useBrushLayer({ brush, photoRect, maxPointCount, onStroke }) {
 
   const picture = useDerivedValue(() => {
     const strokes = listLiveStrokes(brushState.get());
-    return createPicture((canvas) => {
+    return recordPicture((canvas) => {
       strokes.forEach((stroke) => drawStroke(canvas, { stroke, size: photoRect }));
     });
   });

@@ -1,8 +1,8 @@
-import { createPicture } from "@shopify/react-native-skia";
 import { useDerivedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { drawSticker } from "../../rendering/drawSticker";
 import { applyStickerTouch } from "../../utils/stickerGesture";
+import { recordPicture } from "./recordPicture";
 import { useReplacedPictureDisposal } from "./useReplacedPictureDisposal";
 
 /** Draws and moves stickers on the UI thread, and reports each gesture's result when it ends. */
@@ -12,7 +12,7 @@ export function useStickerLayer({ selection, stickerImages, photoRect, onTransfo
   const picture = useDerivedValue(() => {
     const { stickers, selectedIndex } = gestureState.get();
     const selected = selectedSticker.get();
-    return createPicture((canvas) => {
+    return recordPicture((canvas) => {
       stickers.forEach((sticker, index) => {
         const displayed = selected && index === selectedIndex ? selected : sticker;
         drawSticker(canvas, { sticker: displayed, stickerImages, size: photoRect });
