@@ -31,7 +31,8 @@ async function openPinScreen(page) {
 async function completeSupportForm(page, finalControlName) {
   await openParentArea(page, ...SUPPORT_PATH, "Idea");
   await getControls(page, "Message").fill("Could there be more dinosaur stickers?");
-  await tapControl(page, finalControlName);
+  // The browser follows a touch with a click, which would land on the dialog that the touch opens.
+  await getControls(page, finalControlName).click();
 }
 
 export const states = [
