@@ -22,7 +22,7 @@ export async function getCorrectAnswer(page) {
 }
 
 /** Answers the problem on screen correctly. */
-export async function solveGate(page) {
+async function solveGate(page) {
   await enterDigits(page, await getCorrectAnswer(page));
 }
 
