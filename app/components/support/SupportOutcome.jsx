@@ -5,7 +5,7 @@ import { colors } from "../../theme";
 import { Callout } from "../parent/Callout";
 
 /** Says which sheet opened. No platform reports delivery reliably, so the parent clears the draft. */
-export function SupportOutcome({ outcome, onClear }) {
+export function SupportOutcome({ outcome }) {
   const { t } = useTranslation();
   const { system } = useServices();
   const title = t(`parent.support.outcomes.${outcome}.title`);
@@ -16,13 +16,5 @@ export function SupportOutcome({ outcome, onClear }) {
     return <Callout icon="alert-circle" color={colors.danger} title={title} message={message} />;
   }
 
-  return (
-    <Callout
-      icon="mail-open"
-      color={colors.blue}
-      title={title}
-      message={message}
-      action={{ label: t("parent.support.clear"), tone: "secondary", onPress: onClear }}
-    />
-  );
+  return <Callout icon="mail-open" color={colors.blue} title={title} message={message} />;
 }

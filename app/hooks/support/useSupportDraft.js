@@ -6,7 +6,7 @@ import { supportDraftSchema } from "../../utils/supportRequest";
 
 const EMPTY_DRAFT = { topic: null, message: "" };
 
-/** Stores the draft on each change, so that it survives leaving the parent area and a restart. */
+/** Stores the draft on each change, so that it survives leaving the screen and a restart. */
 export function useSupportDraft() {
   const { keyValueStore } = useServices();
   const [repository] = useState(() =>
@@ -14,6 +14,7 @@ export function useSupportDraft() {
   );
   const [storedDraft, setStoredDraft] = useState(null);
   const [editedDraft, setEditedDraft] = useState(null);
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const draft = editedDraft ?? storedDraft ?? EMPTY_DRAFT;
 
   useEffect(() => {
@@ -23,13 +24,20 @@ export function useSupportDraft() {
   function updateDraft(changes) {
     const nextDraft = { ...draft, ...changes };
     setEditedDraft(nextDraft);
-    repository.write(nextDraft).catch(logError);
+    repository.write(nextDraft).then(
+      () => setHasWriteFailed(false),
+      (error) => {
+        logError(error);
+        setHasWriteFailed(true);
+      },
+    );
   }
 
   function clearDraft() {
     setEditedDraft(EMPTY_DRAFT);
+    setHasWriteFailed(false);
     repository.remove().catch(logError);
   }
 
-  return { draft, updateDraft, clearDraft };
+  return { draft, hasWriteFailed, updateDraft, clearDraft };
 }

@@ -28,7 +28,7 @@ async function openSupportSheet({ mail, sharing, system }, { subject, body }) {
 export function useSupportForm({ onTopicError }) {
   const { t } = useTranslation();
   const services = useServices();
-  const { draft, updateDraft, clearDraft } = useSupportDraft();
+  const { draft, hasWriteFailed, updateDraft, clearDraft } = useSupportDraft();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [outcome, setOutcome] = useState(null);
   const errorCodes = validateSupportRequest(draft);
@@ -68,6 +68,7 @@ export function useSupportForm({ onTopicError }) {
 
   return {
     draft,
+    hasWriteFailed,
     errorCodes: wasSubmitted ? errorCodes : {},
     outcome,
     changeFields,

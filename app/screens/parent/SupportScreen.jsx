@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -6,49 +5,45 @@ import { Text } from "../../components/common/Text";
 import { Button } from "../../components/parent/Button";
 import { ParentScreen } from "../../components/parent/ParentScreen";
 import { ParentSheet } from "../../components/parent/ParentSheet";
+import { ErrorMessage } from "../../components/settings/ErrorMessage";
 import { SupportFields } from "../../components/support/SupportFields";
 import { SupportIntro } from "../../components/support/SupportIntro";
 import { SupportOutcome } from "../../components/support/SupportOutcome";
 import { useServices } from "../../context/AppContext";
-import { useIsSessionExpired } from "../../context/SessionExpiredContext";
 import { useFormScroll } from "../../hooks/support/useFormScroll";
 import { useSupportForm } from "../../hooks/support/useSupportForm";
 import { colors } from "../../theme";
 
-export function SupportScreen({ navigation }) {
+export function SupportScreen() {
   const { t } = useTranslation();
   const { supportEmail } = useServices().system;
   const { scrollViewRef, onFieldLayout, scrollToTop } = useFormScroll();
-  const { draft, errorCodes, outcome, changeFields, submitForm, clearForm } = useSupportForm({
-    // With large text, the topic is off screen while the submit button is visible.
-    onTopicError: scrollToTop,
-  });
-  const isSessionExpired = useIsSessionExpired();
-  const [blockedAction, setBlockedAction] = useState(null);
+  // With large text, the topic is off screen while the submit button is visible.
+  const form = useSupportForm({ onTopicError: scrollToTop });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const channelKey = supportEmail ? "parent.support.mail" : "parent.support.share";
+  const closeSheet = () => setIsConfirmingDiscard(false);
 
-  // The gate would hide the question. Closing the gate leaves the stored draft for the next visit.
-  usePreventRemove(draft.message.trim() !== "" && !isSessionExpired, ({ data }) => {
+  function requestDiscard() {
     Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
-  function discardDraft() {
-    clearForm();
-    navigation.dispatch(blockedAction);
+    setIsConfirmingDiscard(true);
   }
 
-  const keepEditing = () => setBlockedAction(null);
-  const discardSheet = blockedAction && (
+  function discardDraft() {
+    form.clearForm();
+    closeSheet();
+  }
+
+  const discardSheet = isConfirmingDiscard && (
     <ParentSheet
       icon="create"
       title={t("parent.support.discard.title")}
       message={t("parent.support.discard.message")}
       actions={[
-        { label: t("parent.support.discard.cancel"), onPress: keepEditing },
+        { label: t("parent.support.discard.cancel"), onPress: closeSheet },
         { label: t("parent.support.discard.confirm"), tone: "danger", onPress: discardDraft },
       ]}
-      onDismiss={keepEditing}
+      onDismiss={closeSheet}
     />
   );
 
@@ -60,16 +55,20 @@ export function SupportScreen({ navigation }) {
     >
       <SupportIntro />
       <SupportFields
-        draft={draft}
-        errorCodes={errorCodes}
-        onChange={changeFields}
+        draft={form.draft}
+        errorCodes={form.errorCodes}
+        onChange={form.changeFields}
         onMessageLayout={onFieldLayout}
       />
-      {outcome && <SupportOutcome outcome={outcome} onClear={clearForm} />}
-      <Button icon="paper-plane" label={t(`${channelKey}.submit`)} onPress={submitForm} />
+      {form.hasWriteFailed && <ErrorMessage text={t("parent.support.errors.draftWriteFailed")} />}
+      {form.outcome && <SupportOutcome outcome={form.outcome} />}
+      <Button icon="paper-plane" label={t(`${channelKey}.submit`)} onPress={form.submitForm} />
       <Text selectable variant="caption" color={colors.textMuted} align="center">
         {t(`${channelKey}.footer`, { email: supportEmail })}
       </Text>
+      {form.draft.message !== "" && (
+        <Button isCompact tone="plain" label={t("parent.support.clear")} onPress={requestDiscard} />
+      )}
     </ParentScreen>
   );
 }

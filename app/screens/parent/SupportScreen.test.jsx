@@ -98,30 +98,40 @@ describe("support draft", () => {
     services = await renderCompletedForm();
   });
 
-  test("is kept after the mail sheet closes, until the parent clears it", async () => {
+  test("is kept after the mail sheet closes", async () => {
     await press("Continue in mail");
+
     expect(getMessageInput()).toHaveDisplayValue(MESSAGE);
-
-    await press(/clear the form/);
-
-    expect(getMessageInput()).toHaveDisplayValue("");
   });
 
-  test("is kept when the parent declines to discard it on Back", async () => {
+  test("is kept after leaving the screen", async () => {
     await press("Back");
+    await press("Contact support");
 
+    expect(getMessageInput()).toHaveDisplayValue(MESSAGE);
+  });
+
+  test("is kept when the parent cancels Clear draft", async () => {
+    await press("Clear draft");
     await press("Keep writing");
 
     expect(getMessageInput()).toHaveDisplayValue(MESSAGE);
   });
 
-  test("is deleted when the parent discards it on Back", async () => {
-    await press("Back");
-
+  test("is deleted when the parent confirms Clear draft", async () => {
+    await press("Clear draft");
     await press("Discard");
-    await press("Contact support");
 
     expect(getMessageInput()).toHaveDisplayValue("");
+    expect(services.keyValueStore.getJson("supportDraft")).toBeNull();
+  });
+
+  test("shows a warning when it cannot be stored", async () => {
+    services.keyValueStore.setFailing("setItem");
+
+    await press("Problem");
+
+    expect(screen.getByText(/draft could not be saved/)).toBeOnTheScreen();
   });
 
   test("is kept under the gate of an expired session", async () => {

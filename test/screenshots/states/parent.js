@@ -82,7 +82,7 @@ export const states = [
       await tapControl(page, "Done");
     },
   },
-  { name: "parent-support-discard", prepare: (page) => completeSupportForm(page, "Back") },
+  { name: "parent-support-discard", prepare: (page) => completeSupportForm(page, "Clear draft") },
   createState("parent-licences", LICENCES_PATH),
   createState("parent-licence-text", [...LICENCES_PATH, "Fluent Emoji"]),
   createState("parent-notes-ios", ["Notes"]),
