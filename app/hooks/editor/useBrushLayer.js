@@ -9,7 +9,7 @@ import {
   listLiveStrokes,
 } from "../../utils/brushGesture";
 import { recordPicture } from "./recordPicture";
-import { useReplacedPictureDisposal } from "./useReplacedPictureDisposal";
+import { usePictureDisposal } from "./usePictureDisposal";
 
 /**
  * Draws strokes on the UI thread. A finished stroke stays in `picture` until the React commit that
@@ -25,7 +25,7 @@ export function useBrushLayer({ brush, photoRect, maxPointCount, onStroke }) {
       strokes.forEach((stroke) => drawStroke(canvas, { stroke, size: photoRect }));
     });
   });
-  useReplacedPictureDisposal(picture);
+  usePictureDisposal(picture);
 
   useEffect(() => {
     scheduleOnUI(() => {

@@ -3,7 +3,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { drawSticker } from "../../rendering/drawSticker";
 import { applyStickerTouch } from "../../utils/stickerGesture";
 import { recordPicture } from "./recordPicture";
-import { useReplacedPictureDisposal } from "./useReplacedPictureDisposal";
+import { usePictureDisposal } from "./usePictureDisposal";
 
 /** Draws and moves stickers on the UI thread, and reports each gesture's result when it ends. */
 export function useStickerLayer({ selection, stickerImages, photoRect, onTransform, onRemove }) {
@@ -19,7 +19,7 @@ export function useStickerLayer({ selection, stickerImages, photoRect, onTransfo
       });
     });
   });
-  useReplacedPictureDisposal(picture);
+  usePictureDisposal(picture);
 
   const handleTouch = (touch) => {
     "worklet";

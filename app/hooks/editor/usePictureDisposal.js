@@ -1,0 +1,20 @@
+import { useEffect } from "react";
+import { useAnimatedReaction } from "react-native-reanimated";
+import { runAfterPaint, waitForPaint } from "./paintScheduling";
+
+/** Disposes each value of the shared value `picture` once it is no longer on screen. */
+export function usePictureDisposal(picture) {
+  useAnimatedReaction(
+    () => picture.get(),
+    (current, previous) => {
+      if (previous && previous !== current) runAfterPaint(() => previous.dispose());
+    },
+  );
+
+  useEffect(() => {
+    return () => {
+      const lastPicture = picture.get();
+      waitForPaint().then(() => lastPicture.dispose());
+    };
+  }, [picture]);
+}
