@@ -1,15 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
-  openViewer,
+  getNewestRecipe,
   pressControls,
   pressEdit,
-  readNewestRecipe,
-  readStoredItems,
   renderEditor,
   saveEdit,
 } from "../../test/support/editor";
+import { openViewer } from "../../test/support/gallery";
 import { createMediaItem, createMediaItems } from "../../test/support/mediaFixtures";
 import { advanceTime, restartApp, runAndSettle } from "../../test/support/renderApp";
+import { getStoredItems } from "../../test/support/storedItems";
 import { MIN_FREE_BYTES } from "../stores/spaceStore";
 import { EMPTY_RECIPE } from "../utils/editRecipe";
 
@@ -55,7 +55,7 @@ describe("saving", () => {
     });
     await advanceTime(1000);
 
-    expect(await readStoredItems(services)).toHaveLength(2);
+    expect(getStoredItems(services)).toHaveLength(2);
   });
 
   test("a sticker and a save each give their feedback", async () => {
@@ -105,7 +105,7 @@ describe.each([
   test("Try again saves the same work", async () => {
     services[serviceName].setFailing(operationName, false);
     await saveEdit("Try again");
-    expect(await readNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
+    expect(getNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
   });
 });
 
@@ -131,7 +131,7 @@ describe("with low space", () => {
     services.files.setFreeBytes(MIN_FREE_BYTES);
     await pressControls("Close");
     await saveEdit();
-    expect(await readNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
+    expect(getNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
   });
 });
 
@@ -155,11 +155,7 @@ describe("editing an edit", () => {
     await saveEdit();
 
     const { files } = services;
-    expect(await readStoredItems(services)).toMatchObject([
-      { sourceId: original.id },
-      edit,
-      original,
-    ]);
+    expect(getStoredItems(services)).toMatchObject([original, edit, { sourceId: original.id }]);
     expect(files.readBytes).toHaveBeenLastCalledWith(files.getUri(original.filePath));
   });
 
@@ -170,8 +166,8 @@ describe("editing an edit", () => {
     await pressControls("Frames", "Space");
     await saveEdit();
 
-    expect(await readStoredItems(services)).toMatchObject([{ sourceId: edit.id }, edit]);
-    expect(await readNewestRecipe(services)).toMatchObject({ filterId: null, frameId: "space" });
+    expect(getStoredItems(services)).toMatchObject([edit, { sourceId: edit.id }]);
+    expect(getNewestRecipe(services)).toMatchObject({ filterId: null, frameId: "space" });
   });
 });
 

@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import {
+  getNewestRecipe,
   pressControls,
   pressEdit,
-  readNewestRecipe,
-  readStoredItems,
   renderEditor,
   renderViewer,
   saveEdit,
@@ -12,6 +11,7 @@ import {
 } from "../../test/support/editor";
 import { createMediaItem } from "../../test/support/mediaFixtures";
 import { press, runAndSettle } from "../../test/support/renderApp";
+import { getStoredItems } from "../../test/support/storedItems";
 import { touchDown, touchMove, touchUp } from "../../test/support/touches";
 import { BRUSH_COLORS, BRUSH_WIDTHS, DEFAULT_BRUSH } from "../components/editor/brushOptions";
 import { FILTER_IDS } from "../rendering/filterCatalog";
@@ -86,7 +86,7 @@ describe("tools", () => {
     await sendTouches(DRAG_FROM_CENTER);
     await saveEdit();
 
-    expect((await readNewestRecipe(services)).strokes).toEqual([
+    expect(getNewestRecipe(services).strokes).toEqual([
       { color: BRUSH_COLORS.blue, width: BRUSH_WIDTHS.large, points: [0.5, 0.5, 0.25, 0.25] },
     ]);
   });
@@ -101,7 +101,7 @@ describe("tools", () => {
     await sendTouches(DRAG_FROM_CENTER);
     await saveEdit();
 
-    expect(await readNewestRecipe(services)).toMatchObject(expectedRecipe);
+    expect(getNewestRecipe(services)).toMatchObject(expectedRecipe);
   });
 
   test("a tap on the remove handle removes the new sticker", async () => {
@@ -118,7 +118,7 @@ describe("tools", () => {
     await pressHandle("Remove sticker");
     await saveEdit();
 
-    expect((await readNewestRecipe(services)).stickers).toMatchObject([{ stickerId: "crown" }]);
+    expect(getNewestRecipe(services).stickers).toMatchObject([{ stickerId: "crown" }]);
   });
 
   test("a screen reader can enlarge the selected sticker", async () => {
@@ -127,7 +127,7 @@ describe("tools", () => {
     await pressHandle("Make sticker bigger");
     await saveEdit();
 
-    const { stickers } = await readNewestRecipe(services);
+    const { stickers } = getNewestRecipe(services);
     expect(stickers[0].scale).toBeGreaterThan(createSticker("crown", 0).scale);
   });
 });
@@ -155,7 +155,7 @@ describe("undo and redo", () => {
     await pressControls(...Array(4).fill("Undo"), ...Array(4).fill("Redo"));
     await saveEdit();
 
-    expect(await readNewestRecipe(services)).toMatchObject({
+    expect(getNewestRecipe(services)).toMatchObject({
       filterId: "sunny",
       stickers: [{ stickerId: "crown" }],
       strokes: [DEFAULT_BRUSH],
@@ -172,7 +172,7 @@ describe("undo and redo", () => {
     await pressControls(...controlNames);
     await saveEdit();
 
-    const { strokes, stickers } = await readNewestRecipe(services);
+    const { strokes, stickers } = getNewestRecipe(services);
     expect(strokes).toHaveLength(expectedCount);
     expect(stickers).toHaveLength(1);
   });
@@ -246,6 +246,6 @@ describe("leaving", () => {
     await pressControls("Sunny", "Cancel", "Throw away");
 
     expect(isEditorOpen()).toBe(false);
-    expect(await readStoredItems(services)).toHaveLength(1);
+    expect(getStoredItems(services)).toHaveLength(1);
   });
 });

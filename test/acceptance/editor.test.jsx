@@ -2,23 +2,18 @@ import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createSamplePhoto } from "../fakes/sampleMedia";
 import {
-  openViewer,
+  getNewestRecipe,
   pressControls,
   pressEdit,
-  readNewestRecipe,
-  readStoredItems,
   renderEditor,
   saveEdit,
   sendTouches,
 } from "../support/editor";
+import { closeViewer, getTiles, openViewer } from "../support/gallery";
 import { createMediaItem } from "../support/mediaFixtures";
 import { advanceTime, press, renderApp } from "../support/renderApp";
+import { getStoredItems } from "../support/storedItems";
 import { touchDown, touchMove, touchUp } from "../support/touches";
-
-async function closeViewer() {
-  await press("Back");
-  await advanceTime(1000);
-}
 
 describe("acceptance 5: saving a photo with a filter, a sticker, a stroke and a frame", () => {
   const original = createMediaItem();
@@ -36,15 +31,15 @@ describe("acceptance 5: saving a photo with a filter, a sticker, a stroke and a 
 
   test("adds a new item to the Gallery", async () => {
     await closeViewer();
-    expect(screen.getAllByTestId("media-tile")).toHaveLength(2);
+    expect(getTiles()).toHaveLength(2);
   });
 
-  test("stores the edit with its own file, a thumbnail and all four layers", async () => {
-    const [edit] = await readStoredItems(services);
+  test("stores the edit with its own file, a thumbnail and all four layers", () => {
+    const edit = getStoredItems(services).at(-1);
 
     expect(edit).toMatchObject({ sourceId: original.id, thumbPath: expect.any(String) });
     expect(getFileBytes(edit)).not.toEqual(getFileBytes(original));
-    expect(await readNewestRecipe(services)).toMatchObject({
+    expect(getNewestRecipe(services)).toMatchObject({
       filterId: "sunny",
       stickers: [{ stickerId: "crown" }],
       strokes: [{ points: [0.1, 0.1, 0.5, 0.25] }],
@@ -52,8 +47,8 @@ describe("acceptance 5: saving a photo with a filter, a sticker, a stroke and a 
     });
   });
 
-  test("leaves the original's record and bytes unchanged", async () => {
-    expect(await readStoredItems(services)).toContainEqual(original);
+  test("leaves the original's record and bytes unchanged", () => {
+    expect(getStoredItems(services)).toContainEqual(original);
     expect(getFileBytes(original)).toEqual(createSamplePhoto().bytes);
   });
 });
@@ -73,7 +68,7 @@ describe("acceptance 12: in airplane mode", () => {
     await closeViewer();
     await press("Slideshow");
 
-    expect(await readStoredItems(services)).toHaveLength(2);
+    expect(getStoredItems(services)).toHaveLength(2);
     expect(screen.getByTestId("slideshow")).toBeOnTheScreen();
   });
 });

@@ -2,8 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createSamplePhoto } from "../fakes/sampleMedia";
+import { openViewer } from "./gallery";
 import { createMediaItem, seedMediaItems } from "./mediaFixtures";
 import { advanceTime, press, renderApp, runAndSettle } from "./renderApp";
+import { getStoredItems } from "./storedItems";
 
 // This stage shows the sample photo at 300×400 pt, with its top left at PHOTO_ORIGIN.
 const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 424 };
@@ -24,14 +26,6 @@ export async function pressEdit() {
   const stage = screen.queryByTestId("editor-stage");
   if (!stage) return;
   await runAndSettle(() => fireEvent(stage, "layout", { nativeEvent: { layout: STAGE_LAYOUT } }));
-  await advanceTime(TRANSITION_MS);
-}
-
-/** Goes from the Camera to the Viewer, on the gallery's item at `tileIndex`. */
-export async function openViewer(tileIndex = 0) {
-  await press("Gallery");
-  await advanceTime(TRANSITION_MS);
-  await press(screen.getAllByTestId("media-tile")[tileIndex]);
   await advanceTime(TRANSITION_MS);
 }
 
@@ -81,16 +75,7 @@ export async function saveEdit(name = "Save") {
   await advanceTime(TRANSITION_MS);
 }
 
-/** Resolves with the stored MediaItem records, newest first. */
-export async function readStoredItems({ keyValueStore }) {
-  const keys = await keyValueStore.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith("media:"))
-    .flatMap((key) => keyValueStore.getJson(key))
-    .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
-}
-
-export async function readNewestRecipe(services) {
-  const [newestItem] = await readStoredItems(services);
+export function getNewestRecipe(services) {
+  const newestItem = getStoredItems(services).at(-1);
   return services.keyValueStore.getJson(`recipe:${newestItem.id}`);
 }

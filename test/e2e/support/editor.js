@@ -23,3 +23,12 @@ export async function drawThroughPoints(page, [firstPoint, ...otherPoints]) {
   for (const point of otherPoints) await touch.moveTo([point]);
   await touch.release();
 }
+
+/** Stores `recipe` as the draft of the only item. It is too long for a scenario's URL. */
+export function storeDraft(page, recipe) {
+  return page.evaluate((recipe) => {
+    const shardKey = Object.keys(localStorage).find((key) => key.startsWith("media:"));
+    const [{ id }] = JSON.parse(localStorage.getItem(shardKey));
+    localStorage.setItem("editorDraft", JSON.stringify({ itemId: id, sourceId: id, recipe }));
+  }, recipe);
+}

@@ -1,7 +1,12 @@
 import { EMPTY_RECIPE, MAX_STICKER_COUNT } from "../../../app/utils/editRecipe";
 import { createSticker } from "../../../app/utils/stickerGeometry";
 import { drag, rotate, tapControl, updateScenario } from "../../e2e/support";
-import { createPhotoMapper, drawThroughPoints, openEditor } from "../../e2e/support/editor";
+import {
+  createPhotoMapper,
+  drawThroughPoints,
+  openEditor,
+  storeDraft,
+} from "../../e2e/support/editor";
 import { openViewer } from "../../e2e/support/gallery";
 
 const HEART_POINTS = [
@@ -57,15 +62,6 @@ async function openEditorWithFaultyRead(page, { isPending }) {
       isPending ? new Promise(() => {}) : new ArrayBuffer(0);
   }, isPending);
   await tapControl(page, "Edit");
-}
-
-/** Stores `recipe` as the draft of the only item. It is too long for a scenario's URL. */
-function storeDraft(page, recipe) {
-  return page.evaluate((recipe) => {
-    const shardKey = Object.keys(localStorage).find((key) => key.startsWith("media:"));
-    const [{ id }] = JSON.parse(localStorage.getItem(shardKey));
-    localStorage.setItem("editorDraft", JSON.stringify({ itemId: id, sourceId: id, recipe }));
-  }, recipe);
 }
 
 const preparersByName = {
