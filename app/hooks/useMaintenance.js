@@ -1,21 +1,24 @@
+import pLimit from "p-limit";
 import { useEffect } from "react";
-import { useStores } from "../context/AppContext";
+import { useServices, useStores } from "../context/AppContext";
 import { runForegroundTasks } from "../stores/maintenance";
 import { logError } from "../utils/logError";
-import { useIsAppActive } from "./useIsAppActive";
-import { useSerialQueue } from "./useSerialQueue";
 
 /** Loads and reconciles the media after the first screen mounts, and runs due tasks on foreground. */
 export function useMaintenance() {
+  const { system } = useServices();
   const stores = useStores();
-  const isAppActive = useIsAppActive();
-  const enqueue = useSerialQueue();
 
   useEffect(() => {
+    const enqueue = pLimit(1);
     stores.media.getState().reconcileItems().catch(logError);
-  }, [stores]);
+    enqueue(runForegroundTasks, stores);
 
-  useEffect(() => {
-    if (isAppActive) enqueue(runForegroundTasks, stores);
-  }, [stores, isAppActive, enqueue]);
+    // A system prompt on iOS only makes the app inactive, and its end is not a foreground.
+    let wasInBackground = false;
+    return system.subscribeToAppState((appState) => {
+      if (appState === "active" && wasInBackground) enqueue(runForegroundTasks, stores);
+      if (appState !== "inactive") wasInBackground = appState === "background";
+    });
+  }, [system, stores]);
 }

@@ -5,7 +5,7 @@ import { Screen } from "../components/common/Screen";
 import { Touchable } from "../components/common/Touchable";
 import { Slide } from "../components/gallery/Slide";
 import { useUsageStore } from "../context/AppContext";
-import { useInitialTabItemIds } from "../hooks/gallery/useTabItemIds";
+import { useTabSnapshot } from "../hooks/gallery/useTabItemIds";
 import { useKeepAwake } from "../hooks/useKeepAwake";
 import { styles } from "./SlideshowScreen.styles";
 
@@ -14,7 +14,7 @@ const MAX_EXIT_TAP_DURATION_MS = 400;
 
 export function SlideshowScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const itemIds = useInitialTabItemIds(route.params.tab);
+  const itemIds = useTabSnapshot(route.params.tab);
   const countEvent = useUsageStore((state) => state.countEvent);
   const [currentStep, setCurrentStep] = useState(0);
   // The previous slide stays under the cross-fade, and the next one loads unseen.
@@ -25,6 +25,8 @@ export function SlideshowScreen({ navigation, route }) {
   useEffect(() => {
     countEvent("slideshow_played");
   }, [countEvent]);
+
+  if (!itemIds) return null;
 
   return (
     <Screen

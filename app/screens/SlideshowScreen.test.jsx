@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getMediaImageUris, getTiles } from "../../test/support/gallery";
+import { renderAppBeforeCleanup, returnToForegroundAfterDays } from "../../test/support/library";
 import { createMediaItems } from "../../test/support/mediaFixtures";
 import { advanceTime, press, renderApp, runAndSettle } from "../../test/support/renderApp";
 
@@ -81,6 +82,16 @@ describe("the slideshow", () => {
     await advanceTime(4000);
 
     expect(getCurrentSlideUri()).toContain(items[1].id);
+  });
+
+  test("exits when a cleanup removes its items", async () => {
+    const services = await renderAppBeforeCleanup();
+    await press("Gallery");
+    await press("Slideshow");
+
+    await returnToForegroundAfterDays(services, 8);
+
+    expect(screen.getByText("Take your first photo!")).toBeOnTheScreen();
   });
 
   test("exits on a tap", async () => {

@@ -1,18 +1,23 @@
 import { Viewer } from "../components/gallery/Viewer";
+import { useTabSnapshot } from "../hooks/gallery/useTabItemIds";
 
-export function ViewerScreen({ navigation, route }) {
-  const { itemId, tab, tileFrame } = route.params;
+function TabViewer({ navigation, itemId, tab, tileFrame }) {
+  const itemIds = useTabSnapshot(tab);
+  if (!itemIds) return null;
 
-  // The Editor returns here with the id of a new item, and the key then opens the Viewer on it.
   return (
     <Viewer
-      key={itemId}
+      itemIds={itemIds}
       initialItemId={itemId}
-      tab={tab}
       tileFrame={tileFrame}
       onClosed={() => navigation.popTo("Gallery")}
       onOpenCamera={() => navigation.popTo("Camera")}
       onEdit={(item) => navigation.navigate("Editor", { itemId: item.id })}
     />
   );
+}
+
+export function ViewerScreen({ navigation, route }) {
+  // The Editor returns here with the id of a new item, and the key then opens the Viewer on it.
+  return <TabViewer key={route.params.itemId} navigation={navigation} {...route.params} />;
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { closeViewer, getTiles, openViewer, turnPage } from "../../test/support/gallery";
+import { renderAppBeforeCleanup, returnToForegroundAfterDays } from "../../test/support/library";
 import { createMediaItems } from "../../test/support/mediaFixtures";
 import { advanceTime, press, renderApp, runAndSettle } from "../../test/support/renderApp";
 import { getStoredItems } from "../../test/support/storedItems";
@@ -35,6 +36,15 @@ describe("the Viewer", () => {
     expect(getTiles()).toHaveLength(2);
   });
 
+  test("returns to the Gallery when a cleanup removes its item", async () => {
+    const services = await renderAppBeforeCleanup();
+    await openViewer();
+
+    await returnToForegroundAfterDays(services, 8);
+
+    expect(screen.getByText("Take your first photo!")).toBeOnTheScreen();
+  });
+
   test("says so when a photo cannot be read", async () => {
     await renderViewer(createMediaItems(1));
 
@@ -66,6 +76,16 @@ describe("starring", () => {
     await press("Star");
 
     expect(screen.getByText("Oops! The star didn’t stick")).toBeOnTheScreen();
+  });
+
+  test("is retried by Try again", async () => {
+    const { keyValueStore } = await renderViewer(createMediaItems(1));
+    keyValueStore.setItem.mockRejectedValueOnce(new Error("Disk full"));
+    await press("Star");
+
+    await press("Try again");
+
+    expect(screen.getByLabelText("Star")).toBeChecked();
   });
 
   test("keeps the last unstarred item of the Stars tab on screen until the Viewer closes", async () => {

@@ -168,6 +168,31 @@ describe("scheduled cleanup", () => {
     expect(screen.getByText("2 items removed")).toBeOnTheScreen();
   });
 
+  test("says so when the removed items have since been erased", async () => {
+    const services = await renderApp({
+      items: [createOldItem()],
+      settings: createWeeklySettings(8),
+    });
+    await returnToForegroundAfterDays(services, 8);
+
+    await openParentArea();
+
+    expect(screen.getByText(/1 has since been erased for good/)).toBeOnTheScreen();
+  });
+
+  test("does not run when a system prompt closes", async () => {
+    const services = await renderApp({
+      items: [createOldItem()],
+      settings: createWeeklySettings(6),
+    });
+
+    await runAndSettle(() => services.system.setAppState("inactive"));
+    jest.setSystemTime(Date.parse(getTimestampDaysAgo(-1)));
+    await runAndSettle(() => services.system.setAppState("active"));
+
+    expect(getStoredRemovedIds(services)).toEqual([]);
+  });
+
   test("clears the notice when its card opens Recently removed", async () => {
     await renderApp({ items: [createOldItem()], settings: createWeeklySettings(8) });
 

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { getItemIds } from "../../app/utils/mediaItems";
 import { getTiles } from "./gallery";
+import { createMediaItems } from "./mediaFixtures";
 import { openParentArea } from "./parentArea";
 import { press, renderApp, runAndSettle } from "./renderApp";
 import { getStoredItems } from "./storedItems";
@@ -25,4 +26,10 @@ export async function returnToForegroundAfterDays({ system }, dayCount) {
   await runAndSettle(() => system.setAppState("background"));
   jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
   await runAndSettle(() => system.setAppState("active"));
+}
+
+/** Starts the app with two items that a daily cleanup removes once they are 7 days old. */
+export function renderAppBeforeCleanup() {
+  const settings = { cleanupSchedule: "daily", cleanupAgeDays: 7 };
+  return renderApp({ items: createMediaItems(2), settings });
 }

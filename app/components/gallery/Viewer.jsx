@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStarToggle } from "../../hooks/gallery/useStarToggle";
-import { useInitialTabItemIds } from "../../hooks/gallery/useTabItemIds";
 import { useVideoPlayback } from "../../hooks/gallery/useVideoPlayback";
 import { useViewerTransition } from "../../hooks/gallery/useViewerTransition";
 import { useBackPress } from "../../hooks/useBackPress";
@@ -14,9 +13,8 @@ import { styles } from "./Viewer.styles";
 import { ViewerControls } from "./ViewerControls";
 import { ViewerStage } from "./ViewerStage";
 
-export function Viewer({ initialItemId, tab, tileFrame, onClosed, onOpenCamera, onEdit }) {
+export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCamera, onEdit }) {
   const { t } = useTranslation();
-  const itemIds = useInitialTabItemIds(tab);
   const [index, setIndex] = useState(() => itemIds.indexOf(initialItemId));
   const item = useMediaItem(itemIds[index]);
   const playback = useVideoPlayback(item.id);
@@ -45,7 +43,7 @@ export function Viewer({ initialItemId, tab, tileFrame, onClosed, onOpenCamera, 
         star.hasFailed && (
           <MascotSheet
             title={t("gallery.starFailed")}
-            action={{ icon: "refresh", label: t("common.tryAgain"), onPress: star.dismissFailure }}
+            action={{ icon: "refresh", label: t("common.tryAgain"), onPress: star.toggleStar }}
             onDismiss={star.dismissFailure}
           />
         )

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
-import { formatDay } from "../../utils/formatDay";
 import { ActionButton } from "../common/ActionButton";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
-import { Text } from "../common/Text";
+import { DayHeading } from "./DayHeading";
 import { StarButton } from "./StarButton";
 import { styles } from "./ViewerControls.styles";
 
@@ -27,9 +26,7 @@ export function ViewerControls({
       <Animated.View style={[styles.header, fadeStyle]}>
         <IconButton icon="arrow-back" tone="overlay" label={t("common.back")} onPress={onBack} />
         <View style={styles.day}>
-          <Text role="heading" variant="subheading" align="center">
-            {formatDay(item.createdAt, t)}
-          </Text>
+          <DayHeading dateTime={item.createdAt} variant="subheading" align="center" />
         </View>
         <IconButton
           icon="camera"

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { colors } from "../../theme";
+import { MediaList } from "../common/MediaList";
 import { Text } from "../common/Text";
 import { BurstCard } from "./BurstCard";
 import { styles } from "./BurstList.styles";
@@ -14,11 +14,10 @@ export function BurstList({ bursts, onReview }) {
   const { width, insets } = useScreenLayout();
 
   return (
-    <FlashList
+    <MediaList
       data={bursts}
       keyExtractor={(burst) => burst.id}
       numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       ListHeaderComponent={
         <Text variant="caption" color={colors.textMuted} style={styles.explanation}>

@@ -14,7 +14,7 @@ export function CleanupSection({ onScheduleEnabled }) {
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   function changeSchedule(cleanupSchedule) {
-    if (settings.cleanupSchedule === "off" && cleanupSchedule !== "off") {
+    if (cleanupSchedule !== settings.cleanupSchedule && cleanupSchedule !== "off") {
       // The first run is a whole interval away, which leaves time to save items.
       updateSettings({ cleanupSchedule, lastCleanupAt: new Date().toISOString() });
       onScheduleEnabled();

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLowSpace } from "../../hooks/useLowSpace";
 import { selectBursts, selectUnsavedFavouriteIds } from "../../stores/librarySelectors";
+import { selectRemovedItems } from "../../stores/mediaSelectors";
 import { colors } from "../../theme";
 import { sumBytes } from "../../utils/cleanup";
 import { formatBytes } from "../../utils/format";
@@ -16,6 +17,9 @@ export function LibraryCallouts() {
   const navigation = useNavigation();
   const isLowOnSpace = useLowSpace();
   const unseenCleanupCount = useSettingsStore((state) => state.settings.unseenCleanupCount);
+  const isLoaded = useMediaStore((state) => state.status === "ready");
+  const removedCount = useMediaStore(selectRemovedItems).length;
+  const erasedCount = Math.max(unseenCleanupCount - removedCount, 0);
   const unsavedFavouriteCount = useMediaStore(selectUnsavedFavouriteIds).length;
   const burstPhotos = useMediaStore(selectBursts).flatMap((burst) => burst.photos);
 
@@ -36,12 +40,12 @@ export function LibraryCallouts() {
           action={createLink("lowSpace", "Storage")}
         />
       )}
-      {unseenCleanupCount > 0 && (
+      {isLoaded && unseenCleanupCount > 0 && (
         <Callout
           icon="sparkles"
           color={colors.blue}
           title={t("manageMedia.removed", { count: unseenCleanupCount })}
-          message={t("storage.callouts.cleanup.message")}
+          message={t("storage.callouts.cleanup.message", { count: erasedCount })}
           action={createLink("cleanup", "RecentlyRemoved")}
         />
       )}

@@ -2,7 +2,7 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
-import { useNowMs } from "../../hooks/storage/useNowMs";
+import { useNowMs } from "../../hooks/useNowMs";
 import { selectActiveItems } from "../../stores/mediaSelectors";
 import { colors } from "../../theme";
 import { getNextCleanupAtMs, planCleanup, sumBytes } from "../../utils/cleanup";

@@ -11,6 +11,7 @@ export function useStarToggle(item) {
 
   async function toggleStar() {
     const starred = !item.starred;
+    setHasFailed(false);
     try {
       await setStarred([item.id], starred);
       if (!starred) return;

@@ -82,6 +82,17 @@ describe("settings", () => {
     expect(screen.getByText(/Next run in 7 days/)).toBeOnTheScreen();
   });
 
+  test("starts a new interval when the schedule is shortened", async () => {
+    await renderStorage({
+      settings: { cleanupSchedule: "weekly", lastCleanupAt: getTimestampDaysAgo(3) },
+    });
+
+    await press("Daily");
+    await press("Done");
+
+    expect(screen.getByText(/Next run in 1 day/)).toBeOnTheScreen();
+  });
+
   test("previews the items that will be too old at the first run, and removes none", async () => {
     const services = await renderStorage({ items: [80, 85, 100].map(createAgedItem) });
 
