@@ -1,14 +1,9 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
+import { useTimeout } from "./useTimeout";
 
 /** State that returns to null `durationMs` after each change. */
 export function useTransientState(durationMs) {
   const [value, setValue] = useState(null);
-
-  useEffect(() => {
-    if (value === null) return;
-    const timeoutId = setTimeout(() => setValue(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [value, durationMs]);
-
+  useTimeout(() => setValue(null), value === null ? null : durationMs, value);
   return [value, setValue];
 }

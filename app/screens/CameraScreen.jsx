@@ -28,7 +28,8 @@ export function CameraScreen({ navigation }) {
   });
   const { celebration, celebrateItem } = useCelebration();
   const submitToHunt = useHuntSubmission();
-  const canCapture = useIsScreenActive() && session.status === "ready" && !blocker;
+  const isScreenActive = useIsScreenActive();
+  const canCapture = isScreenActive && session.status === "ready" && !blocker;
 
   function handleStored(item) {
     celebrateItem(item);
@@ -60,7 +61,10 @@ export function CameraScreen({ navigation }) {
           {blocker && <NightSky />}
         </>
       }
-      overlay={capture.hasFailed && <CaptureFailedSheet onDismiss={capture.dismissFailure} />}
+      overlay={
+        isScreenActive &&
+        capture.hasFailed && <CaptureFailedSheet onDismiss={capture.dismissFailure} />
+      }
     >
       {blocker ? (
         <CameraBlocker

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createFakeServices } from "../../test/fakes/createFakeServices";
 import { renderAppWithFreeBytes, renderAppWithPermissions } from "../../test/support/camera";
+import { delayNextCall } from "../../test/support/delayNextCall";
 import { getTiles } from "../../test/support/gallery";
 import { createMediaItems } from "../../test/support/mediaFixtures";
 import { solveGate } from "../../test/support/parentArea";
@@ -130,6 +131,19 @@ describe("a failed write", () => {
 
     expect(screen.getByText("Oops! That one didn’t save")).toBeOnTheScreen();
     expect(haptics.playSuccess).not.toHaveBeenCalled();
+  });
+
+  test("that ends on another screen is shown on return to the Camera", async () => {
+    const { files, system } = await renderApp();
+    const resumeStoring = delayNextCall(files.moveToDocuments);
+    files.setFailing("moveToDocuments");
+    await press("Take photo");
+    await press("Gallery");
+    await runAndSettle(resumeStoring);
+
+    await runAndSettle(system.pressBack);
+
+    expect(screen.getByText("Oops! That one didn’t save")).toBeOnTheScreen();
   });
 
   test("leaves no partial file", async () => {

@@ -32,6 +32,14 @@ describe("the turn timer", () => {
     },
   );
 
+  test("keeps its ring on screen during a recording", async () => {
+    await renderTurn({ remainingSec: 120 });
+
+    await startRecording();
+
+    expect(screen.getByLabelText(/^Turn,/)).toBeOnTheScreen();
+  });
+
   test("pauses while the Gallery is open", async () => {
     await renderTurn({ remainingSec: 110 });
 

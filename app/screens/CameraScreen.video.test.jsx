@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { renderAppWithPermissions, startRecording } from "../../test/support/camera";
 import { advanceTime, press, renderApp, runAndSettle } from "../../test/support/renderApp";
 import { getStoredItems } from "../../test/support/storedItems";
@@ -28,6 +29,18 @@ describe("a recording", () => {
     await advanceTime(2000);
 
     expect(getStoredItems(services)[0].durationSec).toBeGreaterThanOrEqual(1);
+  });
+
+  test("is not restarted by a double tap on Stop", async () => {
+    const { camera } = await renderApp();
+    const tapShutter = () => runAndSettle(() => fireGestureHandler(getByGestureTestId("shutter")));
+    await startRecording(2000);
+
+    await tapShutter();
+    await advanceTime(200);
+    await tapShutter();
+
+    expect(camera.isRecording()).toBe(false);
   });
 
   test("is not ended by the stop of the previous one", async () => {

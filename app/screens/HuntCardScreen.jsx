@@ -34,7 +34,12 @@ export function HuntCardScreen({ navigation, route }) {
           onChoosePrompt={handleChoosePrompt}
         />
       ) : (
-        <HuntResult hunt={hunt} photos={photos} collage={collage} />
+        <HuntResult
+          hunt={hunt}
+          photos={photos}
+          collage={collage}
+          onOpenScreen={navigation.navigate}
+        />
       )}
     </Screen>
   );

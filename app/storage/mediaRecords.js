@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { settleEach, splitIntoBatches } from "../utils/batches";
 import { logError } from "../utils/logError";
+import { getItemIds } from "../utils/mediaItems";
 import {
   createChangedShards,
   findItem,
@@ -49,7 +50,7 @@ export function createMediaRecords(keyValueStore, onChange) {
       }
     }
     shards = loadedShards;
-    const loadedIds = listItems(shards).map((item) => item.id);
+    const loadedIds = getItemIds(listItems(shards));
     onChange(shards, loadedIds);
   }
 
@@ -76,7 +77,7 @@ export function createMediaRecords(keyValueStore, onChange) {
   }
 
   function applyChanges(changes) {
-    const changedIds = [...changes.savedItems.map((item) => item.id), ...changes.droppedIds];
+    const changedIds = [...getItemIds(changes.savedItems), ...changes.droppedIds];
     if (changedIds.length === 0) return;
     shards = { ...shards, ...createChangedShards(shards, changes) };
     onChange(shards, changedIds);

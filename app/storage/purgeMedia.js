@@ -1,4 +1,5 @@
 import { settleEach } from "../utils/batches";
+import { getItemIds } from "../utils/mediaItems";
 import { getThumbnailPath } from "./mediaFiles";
 import { removeRecipes } from "./recipeRecords";
 
@@ -9,7 +10,7 @@ import { removeRecipes } from "./recipeRecords";
 async function purgeBatch({ services, records }, { purgedItems, detachedEdits }) {
   const { files, keyValueStore } = services;
   const fileResult = await settleEach(purgedItems, (item) => files.deleteFile(item.filePath));
-  const droppedIds = fileResult.succeededValues.map((item) => item.id);
+  const droppedIds = getItemIds(fileResult.succeededValues);
   const thumbnailResult = await settleEach(droppedIds.map(getThumbnailPath), files.deleteFile);
 
   await records.writeChanges({ savedItems: detachedEdits, droppedIds });
@@ -23,7 +24,7 @@ async function purgeBatch({ services, records }, { purgedItems, detachedEdits })
 export async function purgeMedia(context, shouldPurge) {
   const { queue, records } = context;
   const items = await queue.runTask(records.listItems);
-  const purgedIds = new Set(items.filter(shouldPurge).map((item) => item.id));
+  const purgedIds = new Set(getItemIds(items.filter(shouldPurge)));
   const affectedIds = items
     .filter((item) => purgedIds.has(item.id) || purgedIds.has(item.sourceId))
     .map((item) => item.id);

@@ -12,7 +12,7 @@ import {
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 // JSON stores an infinite number as null, which would make the record unreadable.
 const finiteNumberSchema = v.pipe(v.number(), v.finite());
 // Android cannot read a value above about 2 MB. Four decimals keep 50,000 points under 1 MB, and

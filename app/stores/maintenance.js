@@ -1,10 +1,12 @@
-import { isCleanupDue, planCleanup } from "../utils/cleanup";
+import { isCleanupDue } from "../utils/cleanup";
 import { logError } from "../utils/logError";
-import { selectActiveItems, selectItem } from "./mediaSelectors";
+import { getItemIds } from "../utils/mediaItems";
+import { planCleanupAt } from "./cleanupPlans";
+import { selectItem } from "./mediaSelectors";
 
 /** Moves `items` to Recently removed and records the run. Rejects when the removal fails. */
 export async function applyCleanup({ media, settings, usage }, items) {
-  await media.getState().softDeleteItems(items.map((item) => item.id));
+  await media.getState().softDeleteItems(getItemIds(items));
   await settings.getState().updateSettings({ lastCleanupAt: new Date().toISOString() });
   usage.getState().countEvent("cleanup_run");
 }
@@ -15,7 +17,7 @@ async function runScheduledCleanup(stores) {
   const nowMs = Date.now();
   if (!isCleanupDue({ settings, nowMs })) return;
 
-  const items = planCleanup({ items: selectActiveItems(stores.media.getState()), settings, nowMs });
+  const items = planCleanupAt(stores, nowMs);
   const setNoticeCount = (count) =>
     updateSettings({ unseenCleanupCount: settings.unseenCleanupCount + count });
 

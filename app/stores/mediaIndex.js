@@ -1,4 +1,5 @@
 import { findItem } from "../storage/mediaShards";
+import { getItemIds } from "../utils/mediaItems";
 import { compareNewestFirst } from "../utils/mediaOrder";
 
 /** The records, and their ids in lists that are sorted newest first. */
@@ -39,7 +40,7 @@ function toggleIds(sortedIds, toggledIds, getItem) {
   const hasInsertions = toggledIds.some((id) => nextIds.has(id));
   if (!hasInsertions) return [...nextIds];
   const sortedItems = [...nextIds].map(getItem).sort(compareNewestFirst);
-  return sortedItems.map((item) => item.id);
+  return getItemIds(sortedItems);
 }
 
 /** Returns the index for the new `shards`. A list whose members are unchanged keeps its identity. */

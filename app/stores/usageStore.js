@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import COUNTER_KEYS from "../../server/usageCounterKeys.json";
 import { createRecordRepository } from "../storage/recordRepository";
+import { countSchema } from "../storage/schemas";
 import { logError } from "../utils/logError";
 import {
   EMPTY_COUNTERS,
@@ -11,8 +12,6 @@ import {
   mergeCounters,
   subtractSentCounts,
 } from "../utils/usageCounters";
-
-const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 // v.object drops unknown keys, which the server would reject.
 const countersSchema = v.object({

@@ -9,7 +9,7 @@ export function formatDuration(durationSec) {
 
 /** Formats `bytes` in decimal units, as the phones' storage screens do, such as "1.2 GB". */
 export function formatBytes(bytes) {
-  return prettyBytes(bytes, { locale: "en-GB", maximumFractionDigits: 1 });
+  return prettyBytes(bytes, { locale: "en-GB", maximumFractionDigits: 1, nonBreakingSpace: true });
 }
 
 /** Formats an ISO `dateTime` in the device's time zone, such as "8 January 2027, 14:03". */

@@ -4,6 +4,7 @@ import { useMediaStore, useServices } from "../../context/AppContext";
 import { useNotice } from "../../hooks/useNotice";
 import { selectNewestItem } from "../../stores/mediaSelectors";
 import { IconButton } from "../common/IconButton";
+import { LowSpaceMessage } from "../common/LowSpaceMessage";
 import { MascotMessage } from "../common/MascotMessage";
 import { StepList } from "../common/StepList";
 import { styles } from "./CameraBlocker.styles";
@@ -49,18 +50,7 @@ function BlockerMessage({ blocker, onRequestPermission, onRestartCamera, onOpenS
         </MascotMessage>
       );
     case "lowSpace":
-      return (
-        <MascotMessage
-          pose="error"
-          title={t("common.lowSpace")}
-          message={t("camera.lowSpace.message")}
-          action={{
-            icon: "hand-left",
-            label: t("camera.lowSpace.action"),
-            onPress: () => onOpenScreen("Parent", { screen: "Storage", initial: false }),
-          }}
-        />
-      );
+      return <LowSpaceMessage onOpenScreen={onOpenScreen} />;
     case "cameraFailed":
       return (
         <MascotMessage

@@ -6,6 +6,7 @@ import { CountdownDial } from "./CountdownDial";
 import { ModeRow } from "./ModeRow";
 import { RecordingTime } from "./RecordingTime";
 import { ShutterRow } from "./ShutterRow";
+import { TurnRing } from "./TurnRing";
 import { IconRotationContext } from "./UprightIcon";
 
 /** Everything over the preview. A countdown or a recording leaves only the controls that it uses. */
@@ -15,6 +16,11 @@ export function CameraControls({ config, capture, canCapture, celebration, banne
       {celebration && <Confetti key={celebration.item.id} isBurst={celebration.isBurst} />}
       <View style={styles.top}>
         {capture.isRecording && <RecordingTime />}
+        {capture.isRecording && (
+          <View style={styles.turnRing}>
+            <TurnRing />
+          </View>
+        )}
         {capture.countdown && <CountdownDial {...capture.countdown} />}
         {!capture.isBusy && <CameraToolbar onOpenScreen={onOpenScreen} />}
         <View style={capture.isBusy && styles.hidden}>{banner}</View>

@@ -3,6 +3,7 @@ import { sizes, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   top: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
+  turnRing: { position: "absolute", top: spacing.xl, right: spacing.lg },
   hidden: { display: "none" },
   bottom: {
     width: "100%",

@@ -35,8 +35,8 @@ export function ShutterButton({ state, disabled, onPress }) {
       testID="shutter"
       label={t(labelKey)}
       disabled={disabled}
-      // A repeat of Cancel would start the countdown again.
-      isRepeatable={state !== "countdown"}
+      // In any other state, a repeated tap would undo the first one.
+      isRepeatable={state === "photo"}
       style={[styles.shutter, { boxShadow }, state !== "recording" && styles.outline]}
       onPress={onPress}
     >

@@ -60,14 +60,13 @@ export function LinkRow({ onPress, ...labelProps }) {
 }
 
 /** An InfoRow that is one large switch. */
-export function SwitchRow({ isOn, onChange, disabled, ...labelProps }) {
+export function SwitchRow({ isOn, onChange, ...labelProps }) {
   return (
     <Touchable
       role="switch"
       label={labelProps.title}
       accessibilityHint={labelProps.description}
       aria-checked={isOn}
-      disabled={disabled}
       pressedScale={PRESSED_SCALE}
       style={styles.row}
       onPress={() => onChange(!isOn)}

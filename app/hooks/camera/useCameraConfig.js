@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useSettingsStore } from "../../context/AppContext";
+import { useHuntStore, useSettingsStore } from "../../context/AppContext";
 import { useDeviceRotation } from "./useDeviceRotation";
 
 /** Holds the mode, facing, zoom, sound and orientation that the next capture uses. */
@@ -11,6 +11,11 @@ export function useCameraConfig({ cameraLock, permissions }) {
   const [mode, setMode] = useState("photo");
   const [zoomFactor, setZoomFactor] = useState(1);
 
+  // A hunt takes photos only: its search selects photo mode, and video mode ends the search.
+  const isSearching = useHuntStore((state) => state.search !== null);
+  const endSearch = useHuntStore((state) => state.endSearch);
+  if (isSearching && mode !== "photo") setMode("photo");
+
   function reconfigureCamera(applyChange) {
     return cameraLock.runExclusive(() => {
       applyChange();
@@ -21,6 +26,7 @@ export function useCameraConfig({ cameraLock, permissions }) {
 
   async function changeMode(nextMode) {
     if (nextMode === mode) return;
+    endSearch();
     await reconfigureCamera(() => setMode(nextMode));
     if (nextMode === "video") await permissions.requestMicrophone();
   }

@@ -10,11 +10,18 @@ import {
 import { renderCollage } from "../../rendering/renderCollage";
 import { selectCard } from "../../stores/huntStore";
 import { logError } from "../../utils/logError";
+import { useLowSpace } from "../useLowSpace";
 import { useSound } from "../useSound";
 import { useTimeout } from "../useTimeout";
 
 // Rendering blocks the JavaScript thread, so the saving state is painted first.
 const RENDER_DELAY_MS = 300;
+
+function getStatus({ isSaved, isLowOnSpace, hasFailed }) {
+  if (isSaved) return "saved";
+  if (isLowOnSpace) return "lowSpace";
+  return hasFailed ? "failed" : "saving";
+}
 
 /**
  * Saves the collage of a finished card's `photos`, once. `status` is "saving", "saved", "lowSpace"
@@ -28,14 +35,12 @@ export function useCollageSave(hunt, photos) {
   const checkLowSpace = useSpaceStore((state) => state.checkLowSpace);
   const countEvent = useUsageStore((state) => state.countEvent);
   const playSound = useSound();
-  const [unsavedStatus, setUnsavedStatus] = useState("saving");
-  const status = isSaved ? "saved" : unsavedStatus;
+  const isLowOnSpace = useLowSpace();
+  const [hasFailed, setHasFailed] = useState(false);
+  const status = getStatus({ isSaved, isLowOnSpace, hasFailed });
 
   async function saveCollage() {
-    if (await checkLowSpace()) {
-      setUnsavedStatus("lowSpace");
-      return;
-    }
+    if (await checkLowSpace()) return;
     const photoUris = photos.map((photo) => files.getUri(photo.filePath));
     const bytes = await renderCollage({ files, photoUris, frameId: hunt.frameId });
     const item = await addItem({
@@ -50,7 +55,7 @@ export function useCollageSave(hunt, photos) {
 
   function handleFailure(error) {
     logError(error);
-    setUnsavedStatus("failed");
+    setHasFailed(true);
   }
 
   useTimeout(
@@ -60,5 +65,5 @@ export function useCollageSave(hunt, photos) {
   // Leaving and returning during the save would start a second one.
   usePreventRemove(status === "saving", () => {});
 
-  return { status, retrySave: () => setUnsavedStatus("saving") };
+  return { status, retrySave: () => setHasFailed(false) };
 }

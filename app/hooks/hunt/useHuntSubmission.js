@@ -1,9 +1,8 @@
-import { useServices, useStores } from "../../context/AppContext";
+import { useHuntStore, useServices, useStores } from "../../context/AppContext";
 import { readPixels } from "../../rendering/readPixels";
 import { containsColor } from "../../utils/colorMatch";
 import { COLOR_HUNT_ID } from "../../utils/hunts";
 import { logError } from "../../utils/logError";
-import { useSerialQueue } from "../useSerialQueue";
 
 /** Only the first try at a colour can miss. A photo that cannot be checked counts. */
 async function checkPhoto(files, item, { huntId, prompt, status }) {
@@ -17,22 +16,22 @@ async function checkPhoto(files, item, { huntId, prompt, status }) {
   }
 }
 
-/** Returns a function that offers a stored item to the current search, if there is one. */
+/**
+ * Returns a function that offers a stored photo to the search as it was when the shutter was
+ * pressed. The second photo of a double tap is therefore not taken for the second try.
+ */
 export function useHuntSubmission() {
   const { files } = useServices();
   const { hunt } = useStores();
-  const enqueue = useSerialQueue();
+  const search = useHuntStore((state) => state.search);
 
-  async function submitItem(item) {
-    const { search, recordFind, recordMiss } = hunt.getState();
-    if (item.kind !== "photo" || !search || search.status === "found") return;
-
+  return async (item) => {
+    if (!search || search.status === "found") return;
     const isMatch = await checkPhoto(files, item, search);
-    // The child can end the search while the photo is being checked.
-    if (hunt.getState().search !== search) return;
+
+    const { search: currentSearch, recordFind, recordMiss } = hunt.getState();
+    if (currentSearch !== search) return;
     if (isMatch) recordFind(item.id);
     else recordMiss();
-  }
-
-  return (item) => enqueue(submitItem, item);
+  };
 }

@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { MascotMessage } from "./MascotMessage";
+
+/** Its action leads through the parent gate to Storage, by `onOpenScreen(routeName, params)`. */
+export function LowSpaceMessage({ onOpenScreen }) {
+  const { t } = useTranslation();
+  const openStorage = () => onOpenScreen("Parent", { screen: "Storage", initial: false });
+
+  return (
+    <MascotMessage
+      pose="error"
+      title={t("common.lowSpace")}
+      message={t("camera.lowSpace.message")}
+      action={{ icon: "hand-left", label: t("camera.lowSpace.action"), onPress: openStorage }}
+    />
+  );
+}
