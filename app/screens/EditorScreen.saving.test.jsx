@@ -173,10 +173,11 @@ describe("editing an edit", () => {
 
 describe("the draft", () => {
   const [item, olderItem] = createMediaItems(2);
+  const draftKey = `editorDraft:${item.id}`;
 
-  function renderEditorWithDraft(draftIds) {
-    const editorDraft = { itemId: item.id, sourceId: item.id, recipe: SUNNY_RECIPE, ...draftIds };
-    return renderEditor({ items: [item, olderItem], records: { editorDraft } });
+  function renderEditorWithDraft(overrides) {
+    const draft = { sourceId: item.id, recipe: SUNNY_RECIPE, ...overrides };
+    return renderEditor({ items: [item], records: { [draftKey]: draft } });
   }
 
   test("resumes after the app is killed in the background", async () => {
@@ -197,18 +198,31 @@ describe("the draft", () => {
       const { keyValueStore } = await renderEditorWithDraft();
       await pressControls(...controlNames);
       await advanceTime(1000);
-      expect(await keyValueStore.getItem("editorDraft")).toBeNull();
+      expect(await keyValueStore.getItem(draftKey)).toBeNull();
     },
   );
 
-  test("of another photo is neither resumed nor removed", async () => {
-    const draftIds = { itemId: olderItem.id, sourceId: olderItem.id };
-    const { keyValueStore } = await renderEditorWithDraft(draftIds);
-    expect(screen.getByLabelText("None")).toBeChecked();
-
+  test("of another photo survives this photo's draft and save", async () => {
+    const olderDraft = { sourceId: olderItem.id, recipe: SUNNY_RECIPE };
+    const records = { [`editorDraft:${olderItem.id}`]: olderDraft };
+    const services = await renderEditor({ items: [item, olderItem], records });
     await pressControls("Ocean");
+    await runAndSettle(() => services.system.setAppState("background"));
+    await runAndSettle(() => services.system.setAppState("active"));
     await saveEdit();
-    expect(keyValueStore.getJson("editorDraft")).toMatchObject(draftIds);
+    await restartApp(services);
+    await openViewer({ tileIndex: 2 });
+    await pressEdit();
+
+    expect(screen.getByLabelText("Sunny")).toBeChecked();
+  });
+
+  test("is stored when the parent gate covers the Editor", async () => {
+    const { files, keyValueStore } = await renderEditor({ items: [item] });
+    files.setFreeBytes(0);
+    await pressControls("Sunny", "Save", "Ask a grown-up");
+
+    expect(keyValueStore.getJson(draftKey).recipe).toEqual(SUNNY_RECIPE);
   });
 
   test("is not resumed when the original that it was drawn on is gone", async () => {
@@ -217,7 +231,7 @@ describe("the draft", () => {
   });
 
   test("is ignored when it is corrupt", async () => {
-    await renderEditor({ items: [item], records: { editorDraft: { itemId: item.id } } });
+    await renderEditorWithDraft({ recipe: { filterId: "sunny" } });
     expect(screen.getByLabelText("None")).toBeChecked();
   });
 });

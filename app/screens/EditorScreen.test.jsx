@@ -35,8 +35,8 @@ const pressHandle = (name) => press(screen.getByLabelText(name, { hidden: true }
 function renderEditorWithDraft(recipeFields) {
   const item = createMediaItem();
   const recipe = { ...EMPTY_RECIPE, ...recipeFields };
-  const editorDraft = { itemId: item.id, sourceId: item.id, recipe };
-  return renderEditor({ items: [item], records: { editorDraft } });
+  const records = { [`editorDraft:${item.id}`]: { sourceId: item.id, recipe } };
+  return renderEditor({ items: [item], records });
 }
 
 describe("loading", () => {

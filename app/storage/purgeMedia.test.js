@@ -23,6 +23,20 @@ describe("purgeItems", () => {
     expect(media.services.keyValueStore.getEntries()).toEqual({});
   });
 
+  test("removes the draft of the erased item only", async () => {
+    const [erasedItem, keptItem] = [createMediaItem(), createMediaItem()];
+    const media = await launchMediaWithItems([erasedItem, keptItem]);
+    const { keyValueStore } = media.services;
+    for (const { id } of [erasedItem, keptItem]) {
+      keyValueStore.setJson(`editorDraft:${id}`, { sourceId: id, recipe: SAMPLE_RECIPE });
+    }
+
+    await media.purgeItems([erasedItem.id]);
+
+    expect(await keyValueStore.getItem(`editorDraft:${erasedItem.id}`)).toBeNull();
+    expect(await keyValueStore.getItem(`editorDraft:${keptItem.id}`)).not.toBeNull();
+  });
+
   test("makes the edits of an active original standalone", async () => {
     const original = createMediaItem();
     const edit = createMediaItem({ sourceId: original.id });

@@ -76,6 +76,16 @@ describe("a file without a record", () => {
   });
 });
 
+test("a draft without an item is removed", async () => {
+  const services = createSeededServices();
+  const { id } = createMediaItem();
+  services.keyValueStore.setJson(`editorDraft:${id}`, { sourceId: id, recipe: SAMPLE_RECIPE });
+
+  await launchMedia(services);
+
+  expect(services.keyValueStore.getEntries()).toEqual({});
+});
+
 describe("a record whose file is not listed", () => {
   const item = createMediaItem();
 

@@ -4,10 +4,10 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { colors } from "../../theme";
 import { getHandleCenter, HANDLE_HIT_RADIUS } from "../../utils/stickerGeometry";
 import { Icon } from "../common/Icon";
+import { createActivationProps } from "../common/Touchable";
 import { styles } from "./StickerHandle.styles";
 
 const ICON_NAMES = { remove: "close", resize: "resize" };
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 /**
  * The "remove" or "resize" handle. The canvas gesture takes its touches, because a drag or a pinch
@@ -37,9 +37,7 @@ export function StickerHandle({ name, selectedSticker, photoRect, onActivate }) 
       accessible
       role="button"
       aria-label={t(`editor.handles.${name}`)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onActivate}
-      onAccessibilityTap={onActivate}
+      {...createActivationProps(onActivate)}
       style={[styles.hitArea, positionStyle]}
     >
       <View style={[styles.handle, styles[name]]}>

@@ -1,5 +1,5 @@
 import { Dimensions, PixelRatio } from "react-native";
-import { createEditorDraftRepository } from "../../storage/editorDraftRepository";
+import { createDraftRepository } from "../../storage/recipeRecords";
 import { selectItem } from "../../stores/mediaSelectors";
 import { EMPTY_RECIPE } from "../../utils/editRecipe";
 import { logError } from "../../utils/logError";
@@ -35,13 +35,13 @@ async function loadDisplayPhoto({ files, images }, imageLoader, sourceUri) {
 export async function loadEditSession({ services, mediaState, imageLoader, itemId }) {
   const { source, baseRecipe } = await findSource(mediaState, itemId);
   const sourceUri = services.files.getUri(source.filePath);
-  const draftRepository = createEditorDraftRepository(services.keyValueStore);
+  const draftRepository = createDraftRepository(services.keyValueStore, itemId);
   const [photo, draft] = await Promise.all([
     loadDisplayPhoto(services, imageLoader, sourceUri),
     draftRepository.read(),
   ]);
   // If the original was removed since, the draft would repeat the layers that the edit shows.
-  const hasDraft = draft?.itemId === itemId && draft.sourceId === source.id;
+  const hasDraft = draft?.sourceId === source.id;
 
   return {
     itemId,

@@ -1,20 +1,25 @@
 import { useEffect, useRef } from "react";
 import { logError } from "../../utils/logError";
-import { useIsAppActive } from "../useIsAppActive";
+import { useIsScreenActive } from "../useIsScreenActive";
+import { useMediaItem } from "../useMediaItem";
 
-/** Stores `unsavedRecipe` when the app leaves the foreground, and removes the draft once it is null. */
+/**
+ * Stores `unsavedRecipe` when the app leaves the foreground or another screen covers the Editor,
+ * and removes the draft once it is null.
+ */
 export function useEditorDraft({ itemId, sourceId, draftRecipe, draftRepository }, unsavedRecipe) {
-  const isAppActive = useIsAppActive();
-  // The stored draft may belong to another photo, in which case it must stay.
-  const ownsDraftRef = useRef(draftRecipe !== null);
+  const isScreenActive = useIsScreenActive();
+  // A parent who makes space can erase the item while the Editor is open.
+  const recipe = useMediaItem(itemId) ? unsavedRecipe : null;
+  const isStoredRef = useRef(draftRecipe !== null);
 
   useEffect(() => {
-    if (unsavedRecipe && !isAppActive) {
-      ownsDraftRef.current = true;
-      draftRepository.write({ itemId, sourceId, recipe: unsavedRecipe }).catch(logError);
-    } else if (!unsavedRecipe && ownsDraftRef.current) {
-      ownsDraftRef.current = false;
+    if (recipe && !isScreenActive) {
+      isStoredRef.current = true;
+      draftRepository.write({ sourceId, recipe }).catch(logError);
+    } else if (!recipe && isStoredRef.current) {
+      isStoredRef.current = false;
       draftRepository.remove().catch(logError);
     }
-  }, [draftRepository, itemId, sourceId, unsavedRecipe, isAppActive]);
+  }, [draftRepository, sourceId, recipe, isScreenActive]);
 }

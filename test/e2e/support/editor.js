@@ -29,6 +29,6 @@ export function storeDraft(page, recipe) {
   return page.evaluate((recipe) => {
     const shardKey = Object.keys(localStorage).find((key) => key.startsWith("media:"));
     const [{ id }] = JSON.parse(localStorage.getItem(shardKey));
-    localStorage.setItem("editorDraft", JSON.stringify({ itemId: id, sourceId: id, recipe }));
+    localStorage.setItem(`editorDraft:${id}`, JSON.stringify({ sourceId: id, recipe }));
   }, recipe);
 }
