@@ -23,13 +23,13 @@ const LOGIC_DIRECTORIES = [
   "<rootDir>/test/privacy/",
 ];
 
+const METRO_CALLER = { name: "metro", bundler: "metro", platform: "ios" };
+
 const sharedConfig = {
+  // As in Metro, the React Compiler runs on the app and not on its dependencies.
   transform: {
-    // The caller matches Metro's, so that tests run the React Compiler's output.
-    "\\.[jt]sx?$": [
-      "babel-jest",
-      { caller: { name: "metro", bundler: "metro", platform: "ios", supportsReactCompiler: true } },
-    ],
+    "/node_modules/.+\\.[jt]sx?$": ["babel-jest", { caller: METRO_CALLER }],
+    "\\.[jt]sx?$": ["babel-jest", { caller: { ...METRO_CALLER, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
