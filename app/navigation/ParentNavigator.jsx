@@ -24,11 +24,14 @@ import { styles } from "./ParentNavigator.styles";
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 the back swipe starts anywhere by default, where it competes with sliders and pagers.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function ParentStack() {
   const animation = useMotion("slide_from_right", "fade");
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
       <Stack.Screen name="ParentHome" component={ParentHomeScreen} />
       <Stack.Screen name="ManageMedia" component={ManageMediaScreen} />
       <Stack.Screen name="Bursts" component={BurstsScreen} />

@@ -34,7 +34,7 @@ const SCREEN_OPTIONS = {
 const VIEWER_OPTIONS = { presentation: "transparentModal", animation: "none" };
 
 // iOS shows any screen above a modal as a sheet, unless it is a full-screen modal.
-const EDITOR_OPTIONS = { presentation: "fullScreenModal" };
+const FULL_SCREEN_OPTIONS = { presentation: "fullScreenModal" };
 
 /** The container has no `linking` and no persisted state, so that no URL opens a parent screen. */
 export function RootNavigator() {
@@ -57,12 +57,12 @@ export function RootNavigator() {
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Gallery" component={GalleryScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={VIEWER_OPTIONS} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={EDITOR_OPTIONS} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={FULL_SCREEN_OPTIONS} />
         <Stack.Screen name="Slideshow" component={SlideshowScreen} />
         <Stack.Screen name="HuntPicker" component={HuntPickerScreen} />
         <Stack.Screen name="HuntCard" component={HuntCardScreen} />
         <Stack.Screen name="SettingsGate" component={SettingsGateScreen} />
-        <Stack.Screen name="Parent" component={ParentNavigator} />
+        <Stack.Screen name="Parent" component={ParentNavigator} options={FULL_SCREEN_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

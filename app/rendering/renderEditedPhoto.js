@@ -1,3 +1,4 @@
+import { copyColorProfile } from "../utils/jpegColorProfile";
 import { drawEditRecipe } from "./drawEditRecipe";
 import { listRecipeStickerIds, runWithImageLoader } from "./imageLoader";
 import { getCappedSize, renderJpegBytes } from "./surface";
@@ -15,8 +16,10 @@ export function renderEditedPhoto({ files, sourceUri, recipe }) {
       imageLoader.loadStickerImages(listRecipeStickerIds(recipe)),
     ]);
     const size = getCappedSize(photo, MAX_EDGE_PX);
-    return renderJpegBytes(size, (canvas) =>
+    const jpegBytes = await renderJpegBytes(size, (canvas) =>
       drawEditRecipe(canvas, { photo, recipe, stickerImages, size, isCullingEnabled: true }),
     );
+    // On a phone the surface has no colour space, so its pixels keep the source's: often Display P3.
+    return copyColorProfile(await files.readBytes(sourceUri), jpegBytes);
   });
 }

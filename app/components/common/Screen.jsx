@@ -20,7 +20,12 @@ export function Screen({ background, overlay, hasBottomInset = true, style, chil
   return (
     <View style={[styles.screen, style]}>
       {background}
-      <View aria-hidden={isCovered} style={[styles.content, isCovered && styles.covered, padding]}>
+      <View
+        // If this view were flattened, each overlay would re-parent its native children.
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={[styles.content, isCovered && styles.covered, padding]}
+      >
         {children}
       </View>
       {overlay}

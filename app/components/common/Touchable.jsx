@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -16,7 +17,8 @@ const acceptTap = createRepeatedTapFilter();
 export function createActivationProps(onActivate) {
   return {
     onAccessibilityTap: onActivate,
-    accessibilityActions: [{ name: "activate" }],
+    // VoiceOver would list "activate" as a custom action.
+    accessibilityActions: Platform.select({ android: [{ name: "activate" }] }),
     onAccessibilityAction: onActivate,
   };
 }

@@ -50,8 +50,7 @@ export function EditorCanvas({ session, editor, brush, isDrawing, photoRect }) {
           aria-label={t("editor.photo")}
           style={[styles.photo, { left, top, width, height }]}
         >
-          {/* The saved JPEG is sRGB, and the canvas defaults to Display P3. */}
-          <Canvas colorSpace="srgb" style={styles.canvas}>
+          <Canvas style={styles.canvas}>
             <Picture picture={basePicture} />
             <Picture picture={brushLayer.picture} />
             <Picture picture={stickerLayer.picture} />

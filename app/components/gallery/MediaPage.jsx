@@ -10,6 +10,9 @@ import { MediaThumbnail } from "../common/MediaThumbnail";
 import { Text } from "../common/Text";
 import { styles } from "./MediaPage.styles";
 
+// Android throws on drawing a bitmap over 100 MB, and some cameras capture 32 megapixels or more.
+const MAX_FULL_SIZE_PIXEL_COUNT = 25_000_000;
+
 /**
  * One item, fitted to the screen, over its thumbnail. A video plays only when given a `player`:
  * the props of the video service's Player, and `hasFailed`.
@@ -21,6 +24,8 @@ export function MediaPage({ itemId, isZoomable = false, player }) {
   const size = getDisplaySize(item, useWindowDimensions());
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const uri = files.getUri(item.filePath);
+  const pixelCount = item.widthPx * item.heightPx;
+  const isFullSize = isZoomable && pixelCount > 0 && pixelCount <= MAX_FULL_SIZE_PIXEL_COUNT;
 
   if (hasPhotoFailed || player?.hasFailed) {
     return (
@@ -41,7 +46,7 @@ export function MediaPage({ itemId, isZoomable = false, player }) {
           source={{ uri }}
           // Only thumbnails are cached: a decoded photo takes about 50 MB.
           cachePolicy="none"
-          allowDownscaling={!isZoomable}
+          allowDownscaling={!isFullSize}
           contentFit="contain"
           style={styles.media}
           onError={() => setHasPhotoFailed(true)}

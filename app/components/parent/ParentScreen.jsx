@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
@@ -25,6 +26,12 @@ export function ParentScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { insets } = useScreenLayout();
+  const hasOverlay = Boolean(overlay);
+
+  // An overlay intercepts Android's Back, but not the iOS back swipe.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasOverlay });
+  }, [navigation, hasOverlay]);
 
   return (
     <Screen overlay={overlay} hasBottomInset={false}>
