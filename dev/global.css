@@ -28,3 +28,12 @@ body {
 img {
   -webkit-user-drag: none;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. React Navigation hides it with `display: none` in a
+ * browser, where a FlashList then measures every row as 0 and mounts them all.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

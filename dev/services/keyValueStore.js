@@ -7,6 +7,8 @@ export const keyValueStore = {
   // Only the media records are read this way, so `reads` leaves start-up and the settings alone.
   async multiGet(keys) {
     await simulateOperation("reads");
+    // A native read frees the JavaScript thread, and localStorage does not.
+    await new Promise((resolve) => setTimeout(resolve));
     return asyncStorage.multiGet(keys);
   },
 

@@ -20,6 +20,15 @@
 .system-dialog {
   width: 280px;
   border-radius: 16px;
+  animation: dialog-entrance 200ms;
+}
+
+/* A browser follows a touch with a click, which must not land on the dialog that the touch opens. */
+@keyframes dialog-entrance {
+  from {
+    opacity: 0;
+    pointer-events: none;
+  }
 }
 
 .system-dialog small {
