@@ -50,9 +50,8 @@ test("a long press previews a tile without selecting it", async ({ page }) => {
   await openApp(page, { items: 4 });
   await openParentArea(page, "Manage media");
 
-  await longPress(page, getSelectableTiles(page).nth(1), 900);
+  await longPress(page, getSelectableTiles(page).nth(1), page.getByText("2 of 4"));
 
-  await expect(page.getByText("2 of 4")).toBeVisible();
   await expect(page.getByRole("checkbox", { name: "Select", exact: true })).not.toBeChecked();
 });
 

@@ -58,6 +58,7 @@ export const baseConfig = {
     baseURL: runningServerUrl ?? exportServer.url,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    reuseContext: true,
     locale: "en-GB",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",

@@ -61,6 +61,7 @@ export function tapControl(page, target) {
   return pressControl(page, target);
 }
 
-export function longPress(page, target, durationMs = 2000) {
-  return pressControl(page, target, () => page.waitForTimeout(durationMs));
+/** Holds `target` until the `result` locator is visible. */
+export function longPress(page, target, result) {
+  return pressControl(page, target, () => result.waitFor());
 }

@@ -4,7 +4,7 @@ import { longPress, tapControl } from "./controls";
 
 /** Holds the Camera's gear until the gate opens. */
 export function openGate(page) {
-  return longPress(page, page.getByTestId("parent-gear"));
+  return longPress(page, page.getByTestId("parent-gear"), page.getByTestId("gate-problem"));
 }
 
 /** Types `digits` on the gate's keypad, without submitting them. */

@@ -31,8 +31,7 @@ async function openPinScreen(page) {
 async function completeSupportForm(page, finalControlName) {
   await openParentArea(page, ...SUPPORT_PATH, "Idea");
   await getControls(page, "Message").fill("Could there be more dinosaur stickers?");
-  // The browser follows a touch with a click, which would land on the dialog that the touch opens.
-  await getControls(page, finalControlName).click();
+  await tapControl(page, finalControlName);
 }
 
 export const states = [
