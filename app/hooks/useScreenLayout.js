@@ -4,6 +4,7 @@ import { sizes, spacing } from "../theme";
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
+const MIN_TABLET_EDGE = 600;
 
 /** Returns the window's size class, and `insets` that keep content off the screen's edges. */
 export function useScreenLayout() {
@@ -16,6 +17,7 @@ export function useScreenLayout() {
     height,
     isNarrow,
     isShort: height < MIN_REGULAR_HEIGHT,
+    isTablet: Math.min(width, height) >= MIN_TABLET_EDGE,
     isLandscape: width > height,
     controlSize: isNarrow ? sizes.compactControl : sizes.childControl,
     insets: {

@@ -18,7 +18,7 @@ export function createSystem() {
   return {
     platform: getScenario().os,
     appVersion: packageJson.version,
-    supportEmail: "support@glowbug.example",
+    supportEmail: "support@example.com",
     SafeAreaProvider: SimulatedSafeAreaProvider,
     getAppState: () => getScenario().appState,
     subscribeToAppState: (listener) => subscribeToParameter("appState", listener),

@@ -70,7 +70,7 @@ test("a short tap on the gear shows a hint instead of the gate", async ({ page }
 
   await tapControl(page, "Parent area");
 
-  await expect(page.getByText("Grown-ups: hold down")).toBeVisible();
+  await expect(page.getByText("Grown-ups: hold it")).toBeVisible();
 });
 
 test("a double tap on the timer advances it once", async ({ page }) => {

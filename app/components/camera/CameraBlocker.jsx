@@ -32,6 +32,7 @@ function BlockerMessage({ blocker, onRequestPermission, onRestartCamera, onOpenS
     case "permissionDenied":
       return (
         <MascotMessage
+          isCompact
           pose="inactive"
           title={t("camera.permissionDenied.title")}
           message={t("camera.permissionDenied.message")}

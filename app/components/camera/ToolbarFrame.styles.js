@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 
 export const styles = StyleSheet.create({
   toolbar: {
@@ -15,5 +15,11 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
-  notice: { flex: 1, justifyContent: "center" },
+  notice: {
+    flex: 1,
+    maxWidth: sizes.maxDialogWidth,
+    marginLeft: "auto",
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+  },
 });

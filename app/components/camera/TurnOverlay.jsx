@@ -12,18 +12,18 @@ import { styles } from "./TurnOverlay.styles";
 
 // The child whose turn has ended may still be tapping.
 const INPUT_DELAY_MS = 1000;
-const STICKER_HEIGHT_FRACTION = 0.1;
 
 export function TurnOverlay({ onOpenGallery }) {
   const { t } = useTranslation();
   const startTurn = useTurnStore((turn) => turn.startTurn);
-  const stickerSize = useScreenLayout().height * STICKER_HEIGHT_FRACTION;
+  const { isShort } = useScreenLayout();
   const [isInputEnabled, setIsInputEnabled] = useState(false);
   useTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
 
   return (
     <>
       <MascotMessage
+        isCompact={isShort}
         title={t("camera.turn.title")}
         message={t("camera.turn.message")}
         action={{
@@ -34,8 +34,8 @@ export function TurnOverlay({ onOpenGallery }) {
         }}
         decoration={
           <>
-            <Sticker stickerId="fox" size={stickerSize} style={styles.leftSticker} />
-            <Sticker stickerId="frog" size={stickerSize} style={styles.rightSticker} />
+            <Sticker stickerId="fox" size="32%" style={styles.leftSticker} />
+            <Sticker stickerId="frog" size="32%" style={styles.rightSticker} />
           </>
         }
       />

@@ -3,5 +3,8 @@ import { colors, sizes } from "../../theme";
 
 export const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0 },
-  starting: { paddingBottom: sizes.shutter, backgroundColor: colors.background },
+  starting: {
+    paddingBottom: sizes.shutter + sizes.childControl,
+    backgroundColor: colors.background,
+  },
 });

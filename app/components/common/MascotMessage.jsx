@@ -15,11 +15,20 @@ const SMALL_MASCOT_HEIGHT_FRACTION = 0.2;
 /**
  * An empty, blocked or failed state that fills a child's screen: the mascot, a spoken `title` and
  * one `action` (the props of an ActionButton). `decoration` is drawn behind the mascot, in a box of
- * the mascot's size, and `children` below the text.
+ * the mascot's size, and `children` below the text. `isCompact` makes the mascot smaller.
  */
-export function MascotMessage({ pose, title, message, spokenText, action, decoration, children }) {
+export function MascotMessage({
+  pose,
+  title,
+  message,
+  spokenText,
+  action,
+  decoration,
+  isCompact = false,
+  children,
+}) {
   const { height, isShort } = useScreenLayout();
-  const mascotSize = height * (children ? SMALL_MASCOT_HEIGHT_FRACTION : MASCOT_HEIGHT_FRACTION);
+  const mascotSize = height * (isCompact ? SMALL_MASCOT_HEIGHT_FRACTION : MASCOT_HEIGHT_FRACTION);
   useSpokenPrompt(spokenText ?? title);
 
   return (

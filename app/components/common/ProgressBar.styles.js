@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
     height: spacing.sm,
     overflow: "hidden",
     borderRadius: radii.full,
-    backgroundColor: colors.overlayBorder,
+    backgroundColor: colors.border,
   },
   fill: { height: "100%", borderRadius: radii.full, backgroundColor: colors.accent },
 });

@@ -6,11 +6,11 @@ import { fadeIn, slideIn, useMotion } from "./animations";
 import { styles } from "./Sheet.styles";
 
 /**
- * A modal card at the bottom of the screen, for a Screen's `overlay`. The system's back action
+ * A modal card, at the bottom on a phone, for a Screen's `overlay`. The system's back action
  * calls `onDismiss`. A tap outside does nothing, since it may be the repeat of the opening tap.
  */
 export function Sheet({ onDismiss, children }) {
-  const { insets } = useScreenLayout();
+  const { insets, isTablet } = useScreenLayout();
   const entrance = useMotion(slideIn);
   useBackPress(onDismiss);
 
@@ -19,7 +19,12 @@ export function Sheet({ onDismiss, children }) {
       aria-modal
       role="dialog"
       onAccessibilityEscape={onDismiss}
-      style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }, fadeIn]}
+      style={[
+        styles.scrim,
+        isTablet && styles.tabletScrim,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        fadeIn,
+      ]}
     >
       <Animated.View style={[styles.card, entrance]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>

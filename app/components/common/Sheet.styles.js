@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.scrimStrong,
   },
+  tabletScrim: { justifyContent: "center" },
   card: {
     flexShrink: 1,
     width: "100%",

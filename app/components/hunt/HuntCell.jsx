@@ -10,12 +10,10 @@ import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { styles } from "./HuntCell.styles";
 
-const PICTURE_HEIGHT_FRACTION = 0.1;
-
 /** Shows the `photo` that fills the cell, or else its `prompt`. */
 export function HuntCell({ prompt, photo, isNext, onPress }) {
   const { t } = useTranslation();
-  const { height, isShort } = useScreenLayout();
+  const { isShort } = useScreenLayout();
   const entrance = useMotion(popIn);
   const name = t(`hunt.prompts.${prompt.id}.name`);
 
@@ -40,7 +38,7 @@ export function HuntCell({ prompt, photo, isNext, onPress }) {
         </>
       ) : (
         <>
-          <Picture name={prompt.picture} size={height * PICTURE_HEIGHT_FRACTION} />
+          <Picture name={prompt.picture} size="50%" />
           <Text variant={isShort ? "subheading" : "heading"} color={prompt.color}>
             {name}
           </Text>

@@ -11,7 +11,6 @@ export const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: 60,
     minHeight: sizes.parentControl,
     alignItems: "center",
     justifyContent: "center",

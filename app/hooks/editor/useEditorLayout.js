@@ -3,7 +3,6 @@ import { useScreenLayout } from "../useScreenLayout";
 
 export const SIDE_TRAY_WIDTH = 360;
 
-const MIN_TABLET_EDGE = 600;
 const CARD_NAME_HEIGHT = 28;
 
 // A cell holds a sticker; a card holds a filter or a frame.
@@ -19,9 +18,9 @@ function fitItemSize(itemSize, windowWidth) {
 
 /** Returns the sizes of the tool panel: beside the photo in landscape, and below it otherwise. */
 export function useEditorLayout() {
-  const { width, height, isNarrow, isLandscape } = useScreenLayout();
+  const { width, isNarrow, isTablet, isLandscape } = useScreenLayout();
   const phoneSizes = isNarrow ? NARROW_SIZES : PHONE_SIZES;
-  const sizes = Math.min(width, height) >= MIN_TABLET_EDGE ? TABLET_SIZES : phoneSizes;
+  const sizes = isTablet ? TABLET_SIZES : phoneSizes;
   if (isLandscape) return { ...sizes, hasSidePanel: true };
 
   const cellSize = fitItemSize(sizes.cellSize, width);

@@ -27,6 +27,7 @@ function createState(name, scenario, ...steps) {
 export const states = [
   createState("callouts", {
     ...BURSTS,
+    removed: 14,
     freeMb: 100,
     settings: { unseenCleanupCount: 14, parentTipsDismissed: true },
   }),
