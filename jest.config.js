@@ -65,7 +65,7 @@ module.exports = {
         "@shopify/react-native-skia/jestSetup.js",
         "<rootDir>/test/setup/common.js",
         "<rootDir>/test/setup/nativeLibraries.js",
-        "<rootDir>/test/support/skiaSetup.js",
+        "<rootDir>/test/setup/canvasKit.js",
       ],
     },
   ],

@@ -1,7 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { getMediaImageUris, getTiles } from "../../test/support/gallery";
-import { renderAppBeforeCleanup, returnToForegroundAfterDays } from "../../test/support/library";
 import { createMediaItems } from "../../test/support/mediaFixtures";
+import {
+  renderAppBeforeCleanup,
+  returnToForegroundAfterDays,
+} from "../../test/support/parentMedia";
 import { advanceTime, press, renderApp, runAndSettle } from "../../test/support/renderApp";
 
 async function renderSlideshow(items, tabName = "All") {

@@ -1,7 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { closeViewer, getTiles, openViewer, turnPage } from "../../test/support/gallery";
-import { renderAppBeforeCleanup, returnToForegroundAfterDays } from "../../test/support/library";
 import { createMediaItems } from "../../test/support/mediaFixtures";
+import {
+  renderAppBeforeCleanup,
+  returnToForegroundAfterDays,
+} from "../../test/support/parentMedia";
 import { advanceTime, press, renderApp, runAndSettle } from "../../test/support/renderApp";
 import { getStoredItems } from "../../test/support/storedItems";
 

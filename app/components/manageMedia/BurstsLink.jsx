@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMediaStore } from "../../context/AppContext";
-import { selectBursts } from "../../stores/librarySelectors";
+import { selectBursts } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { LinkRow } from "../parent/Row";
 import { Section } from "../parent/Section";

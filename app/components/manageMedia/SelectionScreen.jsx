@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { LibraryMessage } from "./LibraryMessage";
-import { LibraryScreen } from "./LibraryScreen";
+import { MediaMessage } from "./MediaMessage";
 import { MediaPreview } from "./MediaPreview";
+import { ParentMediaScreen } from "./ParentMediaScreen";
 import { SelectableGrid } from "./SelectableGrid";
 import { SelectAllButton, SelectionTitle } from "./SelectionHeader";
 import { styles } from "./SelectionScreen.styles";
@@ -11,7 +11,7 @@ import { Snackbar } from "./Snackbar";
 /**
  * The layout that Manage media and Recently removed share: `children`, a SelectableGrid of `ids`
  * with its full-screen preview, and `renderToolbar(openPreview)`. `emptyState` holds the props of a
- * LibraryMessage. A new `gridKey` scrolls the grid to its top.
+ * MediaMessage. A new `gridKey` scrolls the grid to its top.
  */
 export function SelectionScreen({
   title,
@@ -44,7 +44,7 @@ export function SelectionScreen({
   );
 
   return (
-    <LibraryScreen
+    <ParentMediaScreen
       title={<SelectionTitle selection={selection} title={title} />}
       headerAction={<SelectAllButton selection={selection} ids={ids} />}
       isScrollable={false}
@@ -53,7 +53,7 @@ export function SelectionScreen({
       {children}
       <View style={styles.body}>
         {isEmpty ? (
-          <LibraryMessage {...emptyState} />
+          <MediaMessage {...emptyState} />
         ) : (
           <SelectableGrid
             key={gridKey}
@@ -67,6 +67,6 @@ export function SelectionScreen({
         <Snackbar snackbar={snackbar} hasBottomInset={isEmpty} />
       </View>
       {!isEmpty && renderToolbar(openPreview)}
-    </LibraryScreen>
+    </ParentMediaScreen>
   );
 }

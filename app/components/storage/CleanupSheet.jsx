@@ -20,7 +20,7 @@ function EmptyPlanSheet({ onClose }) {
       icon={hasWarnings ? "star" : "checkmark-circle"}
       color={hasWarnings ? colors.accent : colors.success}
       title={t("storage.cleanup.empty.title")}
-      message={t(`storage.cleanup.empty.${hasWarnings ? "onlyFavourites" : "withinLimits"}`)}
+      message={t(`storage.cleanup.empty.${hasWarnings ? "onlyStarred" : "withinLimits"}`)}
       actions={[{ label: t("common.done"), onPress: onClose }]}
       onDismiss={onClose}
     />

@@ -10,7 +10,7 @@ import { styles } from "./RemovalWarnings.styles";
 export function RemovalWarnings({ items }) {
   const { t } = useTranslation();
   const warnings = [
-    { name: "favourites", icon: "star", count: items.filter((item) => item.starred).length },
+    { name: "starred", icon: "star", count: items.filter((item) => item.starred).length },
     { name: "unsaved", icon: "alert-circle", count: items.filter(isUnsaved).length },
   ].filter(({ count }) => count > 0);
   if (warnings.length === 0) return null;

@@ -5,7 +5,7 @@ import { formatBytes } from "../../utils/format";
 import { Text } from "../common/Text";
 import { styles } from "./StorageBar.styles";
 
-const COLORS_BY_CATEGORY = { favourite: colors.accent, photo: colors.blue, video: colors.violet };
+const COLORS_BY_CATEGORY = { starred: colors.accent, photo: colors.blue, video: colors.violet };
 
 /** A bar that is full at `budgetBytes`, split by category, and its legend. */
 export function StorageBar({ usage, budgetBytes }) {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLoadFailure } from "../../hooks/manageMedia/useLoadFailure";
-import { selectStorageUsage } from "../../stores/librarySelectors";
+import { selectStorageUsage } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { formatBytes } from "../../utils/format";
 import { Text } from "../common/Text";

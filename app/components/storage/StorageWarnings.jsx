@@ -3,8 +3,8 @@ import { useStorageWarnings } from "../../hooks/storage/useStorageWarnings";
 import { Callout } from "../parent/Callout";
 
 const ICONS_BY_WARNING = {
-  favouritesOverBudget: "star",
-  favouritesOverLimit: "star",
+  starredOverBudget: "star",
+  starredOverLimit: "star",
   overBudget: "server",
   overLimit: "images",
 };

@@ -1,5 +1,5 @@
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
-import { selectStorageUsage } from "../../stores/librarySelectors";
+import { selectStorageUsage } from "../../stores/parentMediaSelectors";
 import { listStorageWarnings } from "../../utils/storageUsage";
 
 export function useStorageWarnings() {

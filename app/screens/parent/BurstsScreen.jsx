@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BurstList } from "../../components/manageMedia/BurstList";
 import { BurstReview } from "../../components/manageMedia/BurstReview";
-import { LibraryMessage } from "../../components/manageMedia/LibraryMessage";
-import { LibraryScreen } from "../../components/manageMedia/LibraryScreen";
+import { MediaMessage } from "../../components/manageMedia/MediaMessage";
+import { ParentMediaScreen } from "../../components/manageMedia/ParentMediaScreen";
 import { Snackbar } from "../../components/manageMedia/Snackbar";
 import { useMediaStore } from "../../context/AppContext";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
-import { selectBursts } from "../../stores/librarySelectors";
+import { selectBursts } from "../../stores/parentMediaSelectors";
 import { MAX_BURST_GAP_SEC, MIN_BURST_PHOTO_COUNT } from "../../utils/bursts";
 
 export function BurstsScreen() {
@@ -30,11 +30,11 @@ export function BurstsScreen() {
   );
 
   return (
-    <LibraryScreen title={t("manageMedia.bursts.title")} isScrollable={false} overlay={review}>
+    <ParentMediaScreen title={t("manageMedia.bursts.title")} isScrollable={false} overlay={review}>
       {bursts.length > 0 ? (
         <BurstList bursts={bursts} onReview={setReviewedBurst} />
       ) : (
-        <LibraryMessage
+        <MediaMessage
           pose="success"
           title={t("manageMedia.bursts.emptyTitle")}
           message={t("manageMedia.bursts.emptyMessage", {
@@ -44,6 +44,6 @@ export function BurstsScreen() {
         />
       )}
       <Snackbar snackbar={snackbar} hasBottomInset />
-    </LibraryScreen>
+    </ParentMediaScreen>
   );
 }

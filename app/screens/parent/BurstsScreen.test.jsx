@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { createBurstPhotos } from "../../../test/support/burstFixtures";
+import { createMediaItem, getTimestampDaysAgo } from "../../../test/support/mediaFixtures";
+import { openParentArea, solveGate } from "../../../test/support/parentArea";
 import {
   getStoredRemovedIds,
   renderParentScreen,
   returnToForegroundAfterDays,
-} from "../../../test/support/library";
-import { createMediaItem, getTimestampDaysAgo } from "../../../test/support/mediaFixtures";
-import { openParentArea, solveGate } from "../../../test/support/parentArea";
+} from "../../../test/support/parentMedia";
 import { press, renderApp } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
 import { getItemIds } from "../../utils/mediaItems";

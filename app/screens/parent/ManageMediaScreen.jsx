@@ -11,27 +11,27 @@ import { useSaveToPhotos } from "../../hooks/manageMedia/useSaveToPhotos";
 import { useSelection } from "../../hooks/manageMedia/useSelection";
 import { useShareItem } from "../../hooks/manageMedia/useShareItem";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
-import { selectUnsavedFavouriteIds, selectUnsavedIds } from "../../stores/librarySelectors";
 import { selectActiveIds, selectStarredIds } from "../../stores/mediaSelectors";
+import { selectUnsavedStarredIds, selectUnsavedIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { isUnsaved } from "../../utils/mediaItems";
 
 const ID_SELECTORS_BY_FILTER = {
   all: selectActiveIds,
-  favourites: selectStarredIds,
+  starred: selectStarredIds,
   unsaved: selectUnsavedIds,
 };
 
-/** The `isReviewingFavourites` parameter opens the screen with the unsaved favourites selected. */
+/** The `isReviewingStarred` parameter opens the screen with the unsaved favourites selected. */
 export function ManageMediaScreen({ route }) {
   const { t } = useTranslation();
-  const isReviewingFavourites = route.params?.isReviewingFavourites;
-  const [filter, setFilter] = useState(isReviewingFavourites ? "favourites" : "all");
+  const isReviewingStarred = route.params?.isReviewingStarred;
+  const [filter, setFilter] = useState(isReviewingStarred ? "starred" : "all");
   const [itemsToDelete, setItemsToDelete] = useState(null);
   const ids = useMediaStore(ID_SELECTORS_BY_FILTER[filter]);
   const isGalleryEmpty = useMediaStore((state) => selectActiveIds(state).length === 0);
-  const unsavedFavouriteIds = useMediaStore(selectUnsavedFavouriteIds);
-  const initialIds = isReviewingFavourites ? unsavedFavouriteIds : [];
+  const unsavedStarredIds = useMediaStore(selectUnsavedStarredIds);
+  const initialIds = isReviewingStarred ? unsavedStarredIds : [];
   const { selection, getSelectedItems } = useSelection(ids, initialIds);
   const saveFlow = useSaveToPhotos(selection);
   const snackbar = useSnackbar();

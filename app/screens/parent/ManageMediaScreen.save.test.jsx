@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { delayNextCall } from "../../../test/support/delayNextCall";
 import { getTiles } from "../../../test/support/gallery";
-import { renderParentScreen } from "../../../test/support/library";
 import {
   createMediaItem,
   createMediaItems,
   getTimestampDaysAgo,
 } from "../../../test/support/mediaFixtures";
 import { solveGate } from "../../../test/support/parentArea";
+import { renderParentScreen } from "../../../test/support/parentMedia";
 import { advanceTime, press, runAndSettle } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
 import { isUnsaved } from "../../utils/mediaItems";

@@ -1,17 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { getTiles } from "../../../test/support/gallery";
 import {
-  getStoredRemovedIds,
-  pressTiles,
-  renderParentScreen,
-  returnToForegroundAfterDays,
-} from "../../../test/support/library";
-import {
   createMediaItem,
   createMediaItems,
   getTimestampDaysAgo,
 } from "../../../test/support/mediaFixtures";
 import { solveGate } from "../../../test/support/parentArea";
+import {
+  getStoredRemovedIds,
+  pressTiles,
+  renderParentScreen,
+  returnToForegroundAfterDays,
+} from "../../../test/support/parentMedia";
 import { advanceTime, press, runAndSettle } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
 

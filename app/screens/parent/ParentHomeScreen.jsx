@@ -3,7 +3,7 @@ import { ParentScreen } from "../../components/parent/ParentScreen";
 import { LinkRow } from "../../components/parent/Row";
 import { Section } from "../../components/parent/Section";
 import { ParentTips } from "../../components/settings/ParentTips";
-import { LibraryCallouts } from "../../components/storage/LibraryCallouts";
+import { StorageCallouts } from "../../components/storage/StorageCallouts";
 import { StorageSummary } from "../../components/storage/StorageSummary";
 import { useHomeRowValues } from "../../hooks/settings/useHomeRowValues";
 import { colors } from "../../theme";
@@ -33,7 +33,7 @@ export function ParentHomeScreen({ navigation }) {
   return (
     <ParentScreen isRoot title={t("parent.titles.ParentHome")}>
       <StorageSummary />
-      <LibraryCallouts />
+      <StorageCallouts />
       <ParentTips onOpenNotes={() => navigation.navigate("Notes")} />
       {Object.entries(ROWS_BY_SECTION).map(([section, rows]) => (
         <Section key={section} title={t(`parent.home.sections.${section}`)}>

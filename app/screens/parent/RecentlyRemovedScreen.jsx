@@ -11,7 +11,7 @@ import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
 import { useClearCleanupNotice } from "../../hooks/storage/useClearCleanupNotice";
 import { useRestore } from "../../hooks/storage/useRestore";
 import { useNowMs } from "../../hooks/useNowMs";
-import { selectRecentlyRemovedIds } from "../../stores/librarySelectors";
+import { selectRecentlyRemovedIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { getRetentionDaysLeft, RETENTION_DAYS } from "../../utils/cleanup";
 

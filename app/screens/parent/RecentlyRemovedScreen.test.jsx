@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { getTiles } from "../../../test/support/gallery";
+import { createMediaItem, getTimestampDaysAgo } from "../../../test/support/mediaFixtures";
+import { SAMPLE_RECIPE } from "../../../test/support/mediaStoreSetup";
+import { solveGate } from "../../../test/support/parentArea";
 import {
   getStoredRemovedIds,
   pressTiles,
   renderParentScreen,
   returnToForegroundAfterDays,
-} from "../../../test/support/library";
-import { createMediaItem, getTimestampDaysAgo } from "../../../test/support/mediaFixtures";
-import { SAMPLE_RECIPE } from "../../../test/support/mediaStoreSetup";
-import { solveGate } from "../../../test/support/parentArea";
+} from "../../../test/support/parentMedia";
 import { press } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { LibraryScreen } from "../../components/manageMedia/LibraryScreen";
+import { ParentMediaScreen } from "../../components/manageMedia/ParentMediaScreen";
 import { LinkRow } from "../../components/parent/Row";
 import { Section } from "../../components/parent/Section";
 import { CleanupSection } from "../../components/storage/CleanupSection";
@@ -31,7 +31,7 @@ export function StorageScreen({ navigation }) {
   const OpenSheet = SHEETS_BY_NAME[sheetName];
 
   return (
-    <LibraryScreen
+    <ParentMediaScreen
       title={t("storage.title")}
       overlay={OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
     >
@@ -50,6 +50,6 @@ export function StorageScreen({ navigation }) {
           onPress={() => navigation.navigate("RecentlyRemoved")}
         />
       </Section>
-    </LibraryScreen>
+    </ParentMediaScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../../test/fakes/createFakeServices";
-import { getStoredRemovedIds, renderParentScreen } from "../../../test/support/library";
 import {
   createMediaItem,
   createMediaItems,
   getTimestampDaysAgo,
 } from "../../../test/support/mediaFixtures";
+import { getStoredRemovedIds, renderParentScreen } from "../../../test/support/parentMedia";
 import { press, runAndSettle } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
 

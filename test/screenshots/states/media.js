@@ -1,6 +1,6 @@
 import { tapControl, updateScenario } from "../../e2e/support";
-import { tapTiles } from "../../e2e/support/library";
 import { openParentArea } from "../../e2e/support/parentArea";
+import { tapTiles } from "../../e2e/support/parentMedia";
 
 const MANAGE = "Manage media";
 const STORAGE = "Storage and cleanup";
@@ -21,7 +21,7 @@ function createState(name, scenario, ...steps) {
     for (const step of steps)
       await (typeof step === "function" ? step(page) : tapControl(page, step));
   }
-  return { name: `library-${name}`, scenario, audience: "parent", prepare };
+  return { name: `media-${name}`, scenario, audience: "parent", prepare };
 }
 
 export const states = [

@@ -2,17 +2,17 @@ import { useMediaStore } from "../../context/AppContext";
 import { useLoadFailure } from "../../hooks/manageMedia/useLoadFailure";
 import { LoadingIndicator } from "../common/LoadingIndicator";
 import { ParentScreen } from "../parent/ParentScreen";
-import { LibraryMessage } from "./LibraryMessage";
+import { MediaMessage } from "./MediaMessage";
 
 /** A ParentScreen that shows its `children` once the media records have loaded. */
-export function LibraryScreen({ title, ...screenProps }) {
+export function ParentMediaScreen({ title, ...screenProps }) {
   const isReady = useMediaStore((state) => state.status === "ready");
   const loadFailure = useLoadFailure();
   if (isReady) return <ParentScreen title={title} {...screenProps} />;
 
   return (
     <ParentScreen title={title} isScrollable={false}>
-      {loadFailure ? <LibraryMessage pose="error" {...loadFailure} /> : <LoadingIndicator />}
+      {loadFailure ? <MediaMessage pose="error" {...loadFailure} /> : <LoadingIndicator />}
     </ParentScreen>
   );
 }

@@ -8,8 +8,8 @@ import {
   tapControl,
   test,
 } from "./support";
-import { getSelectableTiles, tapTiles } from "./support/library";
 import { openParentArea } from "./support/parentArea";
+import { getSelectableTiles, tapTiles } from "./support/parentMedia";
 
 test("a parent passes the gate, then saves, deletes and restores items", async ({ page }) => {
   const tiles = getSelectableTiles(page);

@@ -15,7 +15,7 @@ export const selectUnsavedIds = createSelector([selectActiveItems], (items) =>
   getItemIds(items.filter(isUnsaved)),
 );
 
-export const selectUnsavedFavouriteIds = createSelector([selectActiveItems], (items) =>
+export const selectUnsavedStarredIds = createSelector([selectActiveItems], (items) =>
   getItemIds(items.filter((item) => item.starred && isUnsaved(item))),
 );
 

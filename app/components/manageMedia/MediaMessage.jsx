@@ -3,10 +3,10 @@ import { colors } from "../../theme";
 import { Mascot } from "../common/Mascot";
 import { Text } from "../common/Text";
 import { Button } from "../parent/Button";
-import { styles } from "./LibraryMessage.styles";
+import { styles } from "./MediaMessage.styles";
 
 /** An empty or failed state that fills a parent's screen. `action` holds the props of a Button. */
-export function LibraryMessage({ pose, title, message, action }) {
+export function MediaMessage({ pose, title, message, action }) {
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <Mascot pose={pose} size={160} />

@@ -2,14 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { delayNextCall } from "../support/delayNextCall";
 import { getTiles } from "../support/gallery";
+import { createMediaItem, createMediaItems, getTimestampDaysAgo } from "../support/mediaFixtures";
+import { openParentArea } from "../support/parentArea";
 import {
   getStoredRemovedIds,
   pressTiles,
   renderParentScreen,
   returnToForegroundAfterDays,
-} from "../support/library";
-import { createMediaItem, createMediaItems, getTimestampDaysAgo } from "../support/mediaFixtures";
-import { openParentArea } from "../support/parentArea";
+} from "../support/parentMedia";
 import { advanceTime, press, renderApp, restartApp, runAndSettle } from "../support/renderApp";
 import { getStoredItems } from "../support/storedItems";
 
@@ -70,17 +70,17 @@ describe("acceptance 9: Save to Photos", () => {
   });
 
   test("saves the unsaved favourites with two presses and the permission prompt", async () => {
-    const newFavourite = createMediaItem({ starred: true });
-    const savedFavourite = createMediaItem({
+    const newStarredItem = createMediaItem({ starred: true });
+    const savedStarredItem = createMediaItem({
       starred: true,
       savedToLibraryAt: getTimestampDaysAgo(1),
     });
-    const items = [createMediaItem(), newFavourite, savedFavourite];
+    const items = [createMediaItem(), newStarredItem, savedStarredItem];
     const { files, photoLibrary } = await renderApp({ items });
 
     await openParentArea("Review", "Save to Photos");
 
-    expect(photoLibrary.getSavedUris()).toEqual([files.getUri(newFavourite.filePath)]);
+    expect(photoLibrary.getSavedUris()).toEqual([files.getUri(newStarredItem.filePath)]);
   });
 });
 

@@ -3,8 +3,8 @@ import { SelectableGrid } from "../../app/components/manageMedia/SelectableGrid"
 import { SelectableTile } from "../../app/components/manageMedia/SelectableTile";
 import { useSaveToPhotos } from "../../app/hooks/manageMedia/useSaveToPhotos";
 import { getTiles } from "../support/gallery";
-import { getStoredRemovedIds, pressTiles, renderParentScreen } from "../support/library";
 import { createMediaItems } from "../support/mediaFixtures";
+import { getStoredRemovedIds, pressTiles, renderParentScreen } from "../support/parentMedia";
 import { press } from "../support/renderApp";
 
 const ITEM_COUNT = 5000;
@@ -34,22 +34,22 @@ function getRepeatedWriteCount({ keyValueStore }) {
   return writtenKeys.length - new Set(writtenKeys).size;
 }
 
-async function renderLargeLibrary(rowName) {
+async function renderLargeGallery(rowName) {
   const services = await renderParentScreen(rowName, { items: createMediaItems(ITEM_COUNT) });
   jest.clearAllMocks();
   return services;
 }
 
-describe("the parent's library at 5,000 items", () => {
+describe("the parent area at 5,000 items", () => {
   test("mounts only the tiles near the viewport", async () => {
-    await renderLargeLibrary("Manage media");
+    await renderLargeGallery("Manage media");
 
     expect(getTiles().length).toBeGreaterThan(0);
     expect(getTiles().length).toBeLessThan(50);
   });
 
   test("selecting a tile renders that tile and the toolbar, not the grid or the screen", async () => {
-    await renderLargeLibrary("Manage media");
+    await renderLargeGallery("Manage media");
 
     await pressTiles(4);
 
@@ -60,7 +60,7 @@ describe("the parent's library at 5,000 items", () => {
   });
 
   test("deleting all items writes each key at most once", async () => {
-    const services = await renderLargeLibrary("Manage media");
+    const services = await renderLargeGallery("Manage media");
 
     await press("Select all");
     await press("Delete");
@@ -71,7 +71,7 @@ describe("the parent's library at 5,000 items", () => {
   });
 
   test("a cleanup writes each key at most once", async () => {
-    const services = await renderLargeLibrary("Storage and cleanup");
+    const services = await renderLargeGallery("Storage and cleanup");
 
     await press("Run cleanup now");
     await press("Remove 4,500 items");

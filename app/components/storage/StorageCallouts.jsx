@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLowSpace } from "../../hooks/useLowSpace";
-import { selectBursts, selectUnsavedFavouriteIds } from "../../stores/librarySelectors";
 import { selectRemovedItems } from "../../stores/mediaSelectors";
+import { selectBursts, selectUnsavedStarredIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { sumBytes } from "../../utils/cleanup";
 import { formatBytes } from "../../utils/format";
@@ -12,7 +12,7 @@ import { Callout } from "../parent/Callout";
 const MIN_BURST_PHOTOS_FOR_CALLOUT = 20;
 
 /** The parent home's cards about the gallery, the most urgent first. */
-export function LibraryCallouts() {
+export function StorageCallouts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLowOnSpace = useLowSpace();
@@ -20,7 +20,7 @@ export function LibraryCallouts() {
   const isLoaded = useMediaStore((state) => state.status === "ready");
   const removedCount = useMediaStore(selectRemovedItems).length;
   const erasedCount = Math.max(unseenCleanupCount - removedCount, 0);
-  const unsavedFavouriteCount = useMediaStore(selectUnsavedFavouriteIds).length;
+  const unsavedStarredCount = useMediaStore(selectUnsavedStarredIds).length;
   const burstPhotos = useMediaStore(selectBursts).flatMap((burst) => burst.photos);
 
   const createLink = (calloutName, routeName) => ({
@@ -49,14 +49,14 @@ export function LibraryCallouts() {
           action={createLink("cleanup", "RecentlyRemoved")}
         />
       )}
-      {unsavedFavouriteCount > 0 && (
+      {unsavedStarredCount > 0 && (
         <Callout
           picture="glowing-star"
-          title={t("storage.callouts.favourites.title", { count: unsavedFavouriteCount })}
-          message={t("storage.callouts.favourites.message")}
+          title={t("storage.callouts.starred.title", { count: unsavedStarredCount })}
+          message={t("storage.callouts.starred.message")}
           action={{
-            label: t("storage.callouts.favourites.action"),
-            onPress: () => navigation.navigate("ManageMedia", { isReviewingFavourites: true }),
+            label: t("storage.callouts.starred.action"),
+            onPress: () => navigation.navigate("ManageMedia", { isReviewingStarred: true }),
           }}
         />
       )}
