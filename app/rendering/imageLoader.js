@@ -41,6 +41,8 @@ export function createImageLoader(files) {
 
   return {
     loadPhoto: (uri) => loadImage(uri, () => files.readBytes(uri)),
+    /** Like `loadPhoto`, for a caller that has read the `bytes` of `uri` itself. */
+    decodePhoto: (uri, bytes) => loadImage(uri, async () => bytes),
 
     /** Resolves with an object from sticker id to image. Ids outside the catalog are omitted. */
     async loadStickerImages(stickerIds) {

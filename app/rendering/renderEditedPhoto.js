@@ -11,8 +11,9 @@ const MAX_EDGE_PX = 3000;
  */
 export function renderEditedPhoto({ files, sourceUri, recipe }) {
   return runWithImageLoader(files, async (imageLoader) => {
+    const sourceBytes = await files.readBytes(sourceUri);
     const [photo, stickerImages] = await Promise.all([
-      imageLoader.loadPhoto(sourceUri),
+      imageLoader.decodePhoto(sourceUri, sourceBytes),
       imageLoader.loadStickerImages(listRecipeStickerIds(recipe)),
     ]);
     const size = getCappedSize(photo, MAX_EDGE_PX);
@@ -20,6 +21,6 @@ export function renderEditedPhoto({ files, sourceUri, recipe }) {
       drawEditRecipe(canvas, { photo, recipe, stickerImages, size, isCullingEnabled: true }),
     );
     // On a phone the surface has no colour space, so its pixels keep the source's: often Display P3.
-    return copyColorProfile(await files.readBytes(sourceUri), jpegBytes);
+    return copyColorProfile(sourceBytes, jpegBytes);
   });
 }

@@ -1,6 +1,3 @@
-import { View } from "react-native";
-import { setUpTests } from "react-native-reanimated";
-
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
 jest.mock(
@@ -15,8 +12,3 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 130 }),
 }));
-
-// The preset's mock never calls back.
-View.prototype.measure = (callback) => callback(0, 0, 130, 130, 0, 0);
-
-setUpTests();

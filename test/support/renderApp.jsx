@@ -1,11 +1,19 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { App } from "../../app/App";
+import { i18n } from "../../app/locales/i18n";
 import { DEFAULT_SETTINGS } from "../../app/utils/settings";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { seedMediaItems } from "./mediaFixtures";
 
 // React commits at the end of each act(), so long waits are split to let effects start new timers.
 const TIME_STEP_MS = 250;
+
+// The preset's mock never calls back.
+View.prototype.measure = (callback) => callback(0, 0, 130, 130, 0, 0);
+
+// i18next would show the key in place of the text. A console error fails the test.
+i18n.options.parseMissingKeyHandler = (key) => console.error(`No text for key "${key}"`);
 
 /** Advances the fake clock by `durationMs` and settles pending promises. */
 export async function advanceTime(durationMs = 0) {
