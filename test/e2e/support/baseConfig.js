@@ -49,7 +49,8 @@ export const baseConfig = {
   outputDir: path.join(ROOT_DIRECTORY, "test-results"),
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // A test spends much of its time waiting, so three workers suit two cores too.
+  workers: 3,
   reporter: "list",
   timeout: 180_000,
   expect: { timeout: 15_000 },
@@ -58,6 +59,7 @@ export const baseConfig = {
     baseURL: runningServerUrl ?? exportServer.url,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Keeps the compiled bundle between tests. Playwright still clears the stored data.
     reuseContext: true,
     locale: "en-GB",
     actionTimeout: 20_000,
