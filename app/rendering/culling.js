@@ -23,6 +23,10 @@ function clipStickerRegion(canvas, { sticker, size, regionName, clipOp }) {
   [canvasPath, builder, gridPath, matrix].forEach((object) => object.dispose());
 }
 
+function clipOutOpaqueSticker(canvas, { sticker, size }) {
+  clipStickerRegion(canvas, { sticker, size, regionName: "opaque", clipOp: ClipOp.Difference });
+}
+
 /** Excludes the transparent part of `sticker`. */
 export function clipToVisibleSticker(canvas, { sticker, size }) {
   clipStickerRegion(canvas, { sticker, size, regionName: "visible", clipOp: ClipOp.Intersect });
@@ -39,7 +43,22 @@ export function clipToVisiblePhoto(canvas, { recipe, size }) {
     ClipOp.Intersect,
     false,
   );
+  for (const sticker of recipe.stickers) clipOutOpaqueSticker(canvas, { sticker, size });
+}
+
+/** Calls `callback(sticker)` from the bottom up, clipped to what the stickers above leave visible. */
+export function forEachClippedSticker(canvas, { recipe, size }, callback) {
+  // The clips are stacked from the top down, so that each restore uncovers the next sticker.
+  for (const sticker of [...recipe.stickers].reverse()) {
+    canvas.save();
+    clipOutOpaqueSticker(canvas, { sticker, size });
+  }
+
   for (const sticker of recipe.stickers) {
-    clipStickerRegion(canvas, { sticker, size, regionName: "opaque", clipOp: ClipOp.Difference });
+    canvas.restore();
+    canvas.save();
+    clipToVisibleSticker(canvas, { sticker, size });
+    callback(sticker);
+    canvas.restore();
   }
 }

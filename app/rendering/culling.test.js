@@ -49,6 +49,14 @@ describe("culling", () => {
     expect(difference).toBeLessThanOrEqual(CHANNEL_TOLERANCE);
   });
 
+  test("does not visibly change overlapping stickers", async () => {
+    const stickers = ["soccer-ball", "crown", "moustache"].map(createSticker);
+
+    const difference = await getCullingDifference({ stickers }, { width: 200, height: 220 });
+
+    expect(difference).toBeLessThanOrEqual(CHANNEL_TOLERANCE);
+  });
+
   test.each(FRAME_IDS)("does not visibly change frame %s", async (frameId) => {
     const difference = await getCullingDifference({ frameId }, { width: 450, height: 600 });
 

@@ -1,5 +1,5 @@
 import { ClipOp } from "@shopify/react-native-skia";
-import { clipToVisiblePhoto, clipToVisibleSticker } from "./culling";
+import { clipToVisiblePhoto, forEachClippedSticker } from "./culling";
 import { drawPhoto } from "./drawPhoto";
 import { drawShape } from "./drawShape";
 import { drawSticker } from "./drawSticker";
@@ -28,12 +28,9 @@ export function drawEditRecipe(canvas, { photo, recipe, stickerImages, size, isC
     drawStroke(canvas, { stroke, size });
   }
 
-  for (const sticker of recipe.stickers) {
-    canvas.save();
-    if (isCullingEnabled) clipToVisibleSticker(canvas, { sticker, size });
-    drawSticker(canvas, { sticker, stickerImages, size });
-    canvas.restore();
-  }
+  const drawRecipeSticker = (sticker) => drawSticker(canvas, { sticker, stickerImages, size });
+  if (isCullingEnabled) forEachClippedSticker(canvas, { recipe, size }, drawRecipeSticker);
+  else recipe.stickers.forEach(drawRecipeSticker);
 
   canvas.restore();
 }
