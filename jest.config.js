@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const TRANSFORMED_PACKAGES = [
   "@expo",
   "@react-native",
@@ -39,6 +41,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // The default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   workerIdleMemoryLimit: "1500MB",
   projects: [
