@@ -6,15 +6,18 @@ import { Screen } from "../components/common/Screen";
 import { EditorTopBar } from "../components/editor/EditorTopBar";
 import { EditorWorkspace } from "../components/editor/EditorWorkspace";
 import { useEditSession } from "../hooks/editor/useEditSession";
+import { useMediaItem } from "../hooks/useMediaItem";
 
 export function EditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { status, session } = useEditSession(route.params.itemId);
+  // A parent who makes space for the edit can erase its photo.
+  const source = useMediaItem(session?.sourceId);
   const closeEditor = () => navigation.goBack();
 
-  if (status === "ready") return <EditorWorkspace session={session} onCancel={closeEditor} />;
+  if (source) return <EditorWorkspace session={session} onCancel={closeEditor} />;
 
-  if (status === "failed") {
+  if (status !== "loading") {
     return (
       <Screen background={<NightSky />}>
         <MascotMessage

@@ -8,6 +8,7 @@ import {
 } from "../../test/support/editor";
 import { openViewer } from "../../test/support/gallery";
 import { createMediaItem, createMediaItems } from "../../test/support/mediaFixtures";
+import { solveGate } from "../../test/support/parentArea";
 import { advanceTime, restartApp, runAndSettle } from "../../test/support/renderApp";
 import { getStoredItems } from "../../test/support/storedItems";
 import { MIN_FREE_BYTES } from "../stores/spaceStore";
@@ -132,6 +133,16 @@ describe("with low space", () => {
     await pressControls("Close");
     await saveEdit();
     expect(getNewestRecipe(services)).toMatchObject(SUNNY_RECIPE);
+  });
+
+  test("the Editor says that the photo cannot open once the parent has erased it", async () => {
+    await pressControls("Ask a grown-up");
+    await solveGate();
+    await pressControls("Back", "Manage media", "Select all", "Delete", /^Erase now/, /^Erase \d/);
+
+    await pressControls("Back", "Close");
+
+    expect(screen.getByText("Oh no! This photo won’t open")).toBeOnTheScreen();
   });
 });
 
