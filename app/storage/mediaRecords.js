@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { settleEach, splitIntoBatches } from "../utils/batches";
 import { logError } from "../utils/logError";
-import { getItemIds } from "../utils/mediaItems";
+import { getItemIds, isActive } from "../utils/mediaItems";
 import {
   createChangedShards,
   findItem,
@@ -89,7 +89,7 @@ export function createMediaRecords(keyValueStore, onChange) {
     findItem: (id) => findItem(shards, id),
     /** Skips unknown and repeated ids. */
     findItems: (ids) => [...new Set(ids)].map((id) => findItem(shards, id)).filter(Boolean),
-    hasActiveItem: (id) => findItem(shards, id)?.deletedAt === null,
+    hasActiveItem: (id) => isActive(findItem(shards, id)),
     listItems: () => listItems(shards),
   };
 }

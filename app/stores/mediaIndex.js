@@ -1,11 +1,10 @@
 import { findItem } from "../storage/mediaShards";
-import { getItemIds } from "../utils/mediaItems";
+import { getItemIds, isActive } from "../utils/mediaItems";
 import { compareNewestFirst } from "../utils/mediaOrder";
 
 /** The records, and their ids in lists that are sorted newest first. */
 export const EMPTY_MEDIA_INDEX = { shards: {}, activeIds: [], starredIds: [], removedIds: [] };
 
-const isActive = (item) => item !== null && item.deletedAt === null;
 const isStarred = (item) => isActive(item) && item.starred;
 const isRemoved = (item) => item !== null && item.deletedAt !== null;
 

@@ -1,4 +1,5 @@
 import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
+import { isActive } from "./mediaItems";
 import { compareOldestFirst } from "./mediaOrder";
 
 /** The days that a removed item stays in Recently removed. */
@@ -12,7 +13,7 @@ export function sumBytes(items) {
 
 /** Returns the items that a cleanup at `nowMs` removes, oldest first. `items` can have any order. */
 export function planCleanup({ items, settings, nowMs }) {
-  const activeItems = items.filter((item) => item.deletedAt === null);
+  const activeItems = items.filter(isActive);
   const candidates = activeItems
     .filter((item) => !(settings.protectStarred && item.starred))
     .sort(compareOldestFirst);

@@ -2,6 +2,11 @@ export function getItemIds(items) {
   return items.map((item) => item.id);
 }
 
+/** Returns whether `item`, which can be null, is in the gallery and not in Recently removed. */
+export function isActive(item) {
+  return item?.deletedAt === null;
+}
+
 /** Returns true until the item has been saved to the photo library. */
 export function isUnsaved(item) {
   return item.savedToLibraryAt === null;

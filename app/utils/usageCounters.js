@@ -1,8 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { lightFormat } from "date-fns/lightFormat";
 
 // The server rejects a request that contains a larger count.
 const MAX_COUNT = 1_000_000;
-const SEND_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const SEND_INTERVAL_MS = millisecondsInDay;
 
 /** Counters have the shape of the request body. `periodStart` is the date of the oldest count. */
 export const EMPTY_COUNTERS = { periodStart: null, counts: {} };

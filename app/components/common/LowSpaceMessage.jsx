@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { navigateToStorage } from "../../utils/navigateToStorage";
 import { MascotMessage } from "./MascotMessage";
 
 /** Its action leads through the parent gate to Storage, by `onOpenScreen(routeName, params)`. */
 export function LowSpaceMessage({ onOpenScreen }) {
   const { t } = useTranslation();
-  const openStorage = () => onOpenScreen("Parent", { screen: "Storage", initial: false });
+  const openStorage = () => navigateToStorage(onOpenScreen);
 
   return (
     <MascotMessage

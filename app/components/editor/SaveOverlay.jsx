@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { navigateToStorage } from "../../utils/navigateToStorage";
 import { ActionButton } from "../common/ActionButton";
 import { LoadingIndicator } from "../common/LoadingIndicator";
 import { MascotSheet } from "../common/MascotSheet";
@@ -13,7 +14,7 @@ export function SaveOverlay({ status, onRetry, onDismiss }) {
 
   function openStorageScreen() {
     onDismiss();
-    navigation.navigate("Parent", { screen: "Storage", initial: false });
+    navigateToStorage(navigation.navigate);
   }
 
   const sheetPropsByStatus = {

@@ -2,10 +2,11 @@ import { useShallow } from "zustand/react/shallow";
 import { useHuntStore, useMediaStore } from "../../context/AppContext";
 import { selectCard } from "../../stores/huntStore";
 import { selectItem } from "../../stores/mediaSelectors";
+import { isActive } from "../../utils/mediaItems";
 
 function selectActiveItem(state, id) {
   const item = selectItem(state, id);
-  return item?.deletedAt === null ? item : null;
+  return isActive(item) ? item : null;
 }
 
 /** Returns the photo in each cell of `hunt`, and its collage. A removed item counts as absent. */
