@@ -25,12 +25,27 @@ const LOGIC_DIRECTORIES = [
   "<rootDir>/test/privacy/",
 ];
 
-const METRO_CALLER = { name: "metro", bundler: "metro", platform: "ios" };
+const METRO_CALLER = { name: "metro", bundler: "metro", platform: "ios", engine: "hermes" };
+const SWC_OPTIONS = {
+  jsc: {
+    target: "es2022",
+    parser: { syntax: "typescript", tsx: true },
+    transform: { react: { runtime: "automatic" } },
+  },
+};
 
 const sharedConfig = {
-  // As in Metro, the React Compiler runs on the app and not on its dependencies.
+  // Reading a global is slow in Jest's sandbox, and the pixel tests call Math for each byte.
+  sandboxInjectedGlobals: ["Math"],
   transform: {
-    "/node_modules/.+\\.[jt]sx?$": ["babel-jest", { caller: METRO_CALLER }],
+    // React Native is written in Flow, and Expo's packages need constants that its preset inlines.
+    "/node_modules/(@?react-native/|@react-native-|@?expo).+\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: METRO_CALLER },
+    ],
+    // SWC compiles the other packages many times faster.
+    "/node_modules/.+\\.[jt]sx?$": ["@swc/jest", SWC_OPTIONS],
+    // The app is compiled as for a phone, with its worklets and the React Compiler.
     "\\.[jt]sx?$": ["babel-jest", { caller: { ...METRO_CALLER, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [

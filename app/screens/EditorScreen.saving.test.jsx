@@ -14,7 +14,6 @@ import { getStoredItems } from "../../test/support/storedItems";
 import { MIN_FREE_BYTES } from "../stores/spaceStore";
 import { EMPTY_RECIPE } from "../utils/editRecipe";
 
-// CanvasKit would spend most of each test on the 20 thumbnails.
 jest.mock("../rendering/renderTrayThumbnail");
 
 const SUNNY_RECIPE = { ...EMPTY_RECIPE, filterId: "sunny" };

@@ -19,10 +19,7 @@ import { FRAME_IDS } from "../rendering/frameCatalog";
 import { EMPTY_RECIPE, MAX_POINT_COUNT, MAX_STICKER_COUNT } from "../utils/editRecipe";
 import { createSticker } from "../utils/stickerGeometry";
 
-// CanvasKit would spend most of each test on the 20 thumbnails.
-jest.mock("../rendering/renderTrayThumbnail", () => ({
-  renderTrayThumbnail: async ({ filterId, frameId }) => `data:,${filterId ?? frameId ?? "none"}`,
-}));
+jest.mock("../rendering/renderTrayThumbnail");
 
 const DISCARD_TITLE = "Throw away changes?";
 const DRAG_FROM_CENTER = [touchDown(0, 150, 200), touchMove(0, 75, 100), touchUp(0)];

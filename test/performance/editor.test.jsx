@@ -14,6 +14,7 @@ import { touchDown, touchMove, touchUp } from "../support/touches";
 
 const mockOnRender = jest.fn();
 
+jest.mock("../../app/rendering/renderTrayThumbnail");
 jest.mock("../../app/screens/EditorScreen", () => {
   const { Profiler } = require("react");
   const { EditorScreen } = jest.requireActual("../../app/screens/EditorScreen");
