@@ -25,6 +25,8 @@ export function createAudioService() {
 
   async function playFromStart(name) {
     const player = getPlayer(name);
+    // On Android a finished player resumes when it is rewound, even in silent mode.
+    player.pause();
     pendingNames.add(name);
     await configureAudioSession();
     if (player.currentTime > 0) await player.seekTo(0);

@@ -43,8 +43,18 @@ describe("audio", () => {
     expect(player.seekTo.mock.calls).toEqual([[0]]);
   });
 
+  test("pauses a player before it is rewound", async () => {
+    player.currentTime = 0.3;
+
+    await playSound("star");
+
+    const [pauseOrder] = player.pause.mock.invocationCallOrder;
+    expect(pauseOrder).toBeLessThan(player.seekTo.mock.invocationCallOrder[0]);
+  });
+
   test("stopSounds pauses a playing sound", async () => {
     await playSound("countdown");
+    player.pause.mockClear();
 
     audio.stopSounds();
 
