@@ -38,8 +38,9 @@ export const sharing = {
 };
 
 export const mail = {
+  isAvailable: async () => getScenario().mailAccount,
+
   async compose({ recipient, subject, body }) {
-    if (!getScenario().mailAccount) throw new Error("Simulated failure: mailAccount=false");
     const content = `To: ${recipient}\nSubject: ${subject}\n\n${body}`;
     recordDeviceEvent("mail", content);
     await showSystemDialog({ title: "New message", content });

@@ -30,7 +30,7 @@ export function createFakeServices({
     images: createFakeImages(files),
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
-    mail: { compose: jest.fn(async () => {}) },
+    mail: { isAvailable: jest.fn(async () => true), compose: jest.fn(async () => {}) },
     orientation: createFakeOrientation(),
     permissions,
     photoLibrary: createFakePhotoLibrary({ files, permissions }),

@@ -14,14 +14,13 @@ async function openSupportSheet({ mail, sharing, system }, { subject, body }) {
     return "shared";
   }
 
-  try {
-    await mail.compose({ recipient, subject, body });
-    return "composed";
-  } catch (error) {
-    logError(error);
+  if (!(await mail.isAvailable())) {
     await sharing.shareText({ title: subject, message: `${recipient}\n\n${body}` });
     return "sharedWithoutMailAccount";
   }
+
+  await mail.compose({ recipient, subject, body });
+  return "composed";
 }
 
 /** `outcome` is null, "composed", "shared", "sharedWithoutMailAccount" or "failed". */

@@ -62,7 +62,7 @@ describe("support form submission", () => {
 
   test("opens the share sheet and shows the address without a mail account", async () => {
     const { mail, sharing } = await renderCompletedForm();
-    mail.compose.mockRejectedValueOnce(new Error("compose: no mail account"));
+    mail.isAvailable.mockResolvedValueOnce(false);
 
     await press("Continue in mail");
 
@@ -81,13 +81,22 @@ describe("support form submission", () => {
     });
   });
 
+  test("reports a message that the mail sheet fails to send", async () => {
+    const { mail } = await renderCompletedForm();
+    mail.compose.mockRejectedValueOnce(new Error("compose: injected failure"));
+
+    await press("Continue in mail");
+
+    expect(screen.getByText("That didn’t work")).toBeOnTheScreen();
+  });
+
   test("reports a share sheet that fails to open", async () => {
     const { sharing } = await renderCompletedForm({ supportEmail: null });
     sharing.shareText.mockRejectedValueOnce(new Error("shareText: injected failure"));
 
     await press("Share message");
 
-    expect(screen.getByText("That didn’t open")).toBeOnTheScreen();
+    expect(screen.getByText("That didn’t work")).toBeOnTheScreen();
   });
 });
 
