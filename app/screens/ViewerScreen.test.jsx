@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { closeViewer, getTiles, openViewer, turnPage } from "../../test/support/gallery";
 import { createMediaItems } from "../../test/support/mediaFixtures";
 import {
@@ -79,6 +79,16 @@ describe("starring", () => {
     await press("Star");
 
     expect(screen.getByText("Oops! The star didn’t stick")).toBeOnTheScreen();
+  });
+
+  test("hides the pages from a screen reader while its failure is shown", async () => {
+    const { keyValueStore } = await renderViewer(createMediaItems(2));
+    const pager = screen.getByLabelText("Photo 1 of 2");
+    keyValueStore.setFailing("setItem");
+
+    await press("Star");
+
+    expect(isHiddenFromAccessibility(pager)).toBe(true);
   });
 
   test("is retried by Try again", async () => {

@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import {
   renderAppWithFreeBytes,
   renderAppWithPermissions,
@@ -5,6 +6,7 @@ import {
 } from "../support/camera";
 import { openViewer } from "../support/gallery";
 import { createMediaItems } from "../support/mediaFixtures";
+import { openParentArea } from "../support/parentArea";
 import { advanceTime, press, renderApp } from "../support/renderApp";
 
 function getSpokenTexts({ speech }) {
@@ -63,6 +65,34 @@ describe("voice prompts", () => {
     await press("1");
 
     expect(speech.stop).toHaveBeenCalled();
+  });
+
+  test("a blocker that appears on the Camera under another screen is not spoken", async () => {
+    const services = await renderApp();
+    await openParentArea();
+    services.files.setFreeBytes(0);
+
+    await press("Storage and cleanup");
+
+    expect(screen.getByText("Ask a grown-up to make space", { hidden: true })).toBeTruthy();
+    expect(getSpokenTexts(services)).toEqual(["Ask a grown-up"]);
+  });
+
+  test("a prompt reaches a screen reader, even with the voice switched off", async () => {
+    const { system } = await renderAppWithFreeBytes(0, { settings: { voiceEnabled: false } });
+
+    expect(system.announce).toHaveBeenCalledWith("Ask a grown-up\nto make space");
+  });
+
+  test("Say it again repeats a hunt's prompt to a screen reader", async () => {
+    const { system } = await renderApp();
+    await press("Photo hunts");
+    await press(/^Colour hunt/);
+    system.announce.mockClear();
+
+    await press("Say it again");
+
+    expect(system.announce.mock.calls).toEqual([["Find something red"]]);
   });
 
   test("nothing is spoken while the voice is switched off", async () => {

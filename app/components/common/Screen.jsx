@@ -2,9 +2,22 @@ import { View } from "react-native";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { styles } from "./Screen.styles";
 
+function Layer({ isCovered, style, children }) {
+  return (
+    <View
+      // If this view were flattened, each overlay would re-parent its native children.
+      collapsable={false}
+      aria-hidden={isCovered}
+      style={[style, isCovered ? styles.covered : styles.uncovered]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /**
  * Lays `children` out in the safe area, between a full-screen `background` and `overlay`. While
- * there is an `overlay`, such as a Sheet, the children take no touches and no screen-reader focus.
+ * there is an `overlay`, such as a Sheet, nothing else takes touches or screen-reader focus.
  * A scrolling screen sets `hasBottomInset` to false and pads its own content.
  */
 export function Screen({ background, overlay, hasBottomInset = true, style, children }) {
@@ -19,15 +32,12 @@ export function Screen({ background, overlay, hasBottomInset = true, style, chil
 
   return (
     <View style={[styles.screen, style]}>
-      {background}
-      <View
-        // If this view were flattened, each overlay would re-parent its native children.
-        collapsable={false}
-        aria-hidden={isCovered}
-        style={[styles.content, isCovered && styles.covered, padding]}
-      >
+      <Layer isCovered={isCovered} style={styles.background}>
+        {background}
+      </Layer>
+      <Layer isCovered={isCovered} style={[styles.content, padding]}>
         {children}
-      </View>
+      </Layer>
       {overlay}
     </View>
   );

@@ -3,6 +3,8 @@ import { colors } from "../../theme";
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
-  content: { flex: 1, pointerEvents: "box-none" },
+  background: { position: "absolute", inset: 0 },
+  content: { flex: 1 },
+  uncovered: { pointerEvents: "box-none" },
   covered: { pointerEvents: "none" },
 });

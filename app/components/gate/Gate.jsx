@@ -20,7 +20,8 @@ export function Gate({ purpose, onUnlock, onClose }) {
   const { step, wasRejected, retryLoad, enterAnswer, enterPin } = useGate(onUnlock);
   const isLockedOut = useGateStore((state) => state.lockoutRemainingSec > 0);
   const hasResetNotice = step === "pinResetCancelled" || step === "pinResetCompleted";
-  useSpokenPrompt(t("gate.spokenPrompt"));
+  // Each step makes its own announcement.
+  useSpokenPrompt(t("gate.spokenPrompt"), { isAnnounced: false });
   // The notice is one tap from unlocking, so it does not stay longer than a session would.
   useSessionExpiry(hasResetNotice, onClose);
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSettingsStore } from "../../context/AppContext";
+import { useServices, useSettingsStore } from "../../context/AppContext";
 import { useSpokenPrompt } from "../../hooks/useSpokenPrompt";
 import { useVoice } from "../../hooks/useVoice";
 import { IconButton } from "../common/IconButton";
@@ -7,17 +7,17 @@ import { IconButton } from "../common/IconButton";
 /** Speaks `prompt` when it appears, and again on each press. Hidden while the voice is off. */
 export function SpeakPromptButton({ prompt }) {
   const { t } = useTranslation();
+  const { system } = useServices();
   const voiceEnabled = useSettingsStore((state) => state.settings.voiceEnabled);
   const speakText = useVoice();
   const instruction = t(`hunt.prompts.${prompt.id}.instruction`);
   useSpokenPrompt(instruction);
   if (!voiceEnabled) return null;
 
-  return (
-    <IconButton
-      icon="volume-high"
-      label={t("hunt.repeatPrompt")}
-      onPress={() => speakText(instruction)}
-    />
-  );
+  function repeatPrompt() {
+    system.announce(instruction);
+    speakText(instruction);
+  }
+
+  return <IconButton icon="volume-high" label={t("hunt.repeatPrompt")} onPress={repeatPrompt} />;
 }

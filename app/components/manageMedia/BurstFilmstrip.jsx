@@ -29,7 +29,7 @@ export function BurstFilmstrip({ burst: { photos, protectedIds }, keptPhoto, onS
         role="radio"
         label={t("manageMedia.bursts.photoLabel", { position: index + 1, total: photos.length })}
         aria-checked={index === keptIndex}
-        aria-valuetext={isProtected ? t("manageMedia.bursts.protectedDescription") : undefined}
+        aria-valuetext={isProtected ? t("manageMedia.bursts.protectedDescription") : ""}
         style={styles.tile}
         onPress={() => onSelect(photo)}
       >

@@ -27,7 +27,8 @@ export function SelectableTile({ id, selection, getBadge, onPreview }) {
           item={item}
           role="checkbox"
           aria-checked={isSelected}
-          aria-valuetext={badge?.description}
+          // Android clears the label of a recycled tile whose value becomes undefined.
+          aria-valuetext={badge?.description ?? ""}
           style={styles.tile}
           onPress={() => selection.getState().toggleId(id)}
         >
