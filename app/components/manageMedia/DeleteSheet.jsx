@@ -6,21 +6,15 @@ import { getItemIds } from "../../utils/mediaItems";
 import { RemovalSheet } from "../storage/RemovalSheet";
 import { RemovalWarnings } from "../storage/RemovalWarnings";
 
-/** Asks before moving `items` to Recently removed, and reports the result to `snackbar`. */
-export function DeleteSheet({ items, snackbar, onClose }) {
+/** Asks before moving `items` to Recently removed. `onErased` is that of RemovalSheet. */
+export function DeleteSheet({ items, onDeleted, onErased, onDismiss }) {
   const { t } = useTranslation();
   const softDeleteItems = useMediaStore((state) => state.softDeleteItems);
   const count = items.length;
 
   async function deleteItems() {
     await softDeleteItems(getItemIds(items));
-    snackbar.showRemoval(items);
-    onClose();
-  }
-
-  function handleErased(text) {
-    snackbar.showMessage({ text });
-    onClose();
+    onDeleted(items);
   }
 
   return (
@@ -34,8 +28,8 @@ export function DeleteSheet({ items, snackbar, onClose }) {
       actions={[
         { label: t("manageMedia.delete.confirm", { count }), tone: "danger", write: deleteItems },
       ]}
-      onErased={handleErased}
-      onDismiss={onClose}
+      onErased={onErased}
+      onDismiss={onDismiss}
     >
       <RemovalWarnings items={items} />
     </RemovalSheet>

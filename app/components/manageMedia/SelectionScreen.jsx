@@ -64,7 +64,7 @@ export function SelectionScreen({
             onPreview={previewItem}
           />
         )}
-        <Snackbar snackbar={snackbar} hasBottomInset={isEmpty} />
+        <Snackbar message={snackbar.message} hasBottomInset={isEmpty} />
       </View>
       {!isEmpty && renderToolbar(openPreview)}
     </ParentMediaScreen>

@@ -20,6 +20,7 @@ export function ParentScreen({
   isScrollable = true,
   headerAction,
   overlay,
+  snackbar,
   scrollViewRef,
   children,
 }) {
@@ -65,6 +66,7 @@ export function ParentScreen({
       ) : (
         children
       )}
+      {snackbar}
     </Screen>
   );
 }

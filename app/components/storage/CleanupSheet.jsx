@@ -27,7 +27,7 @@ function EmptyPlanSheet({ onClose }) {
   );
 }
 
-function PreviewSheet({ items, onApplied, onClose }) {
+function PreviewSheet({ items, onApplied, onErased, onClose }) {
   const { t } = useTranslation();
   const stores = useStores();
   const count = items.length;
@@ -45,7 +45,7 @@ function PreviewSheet({ items, onApplied, onClose }) {
       failureTitle={t("storage.removalFailed")}
       items={items}
       actions={[{ label: t("storage.cleanup.confirm", { count }), write: removeItems }]}
-      onErased={onClose}
+      onErased={onErased}
       onDismiss={onClose}
     >
       <RemovalWarnings items={items} />
@@ -53,7 +53,7 @@ function PreviewSheet({ items, onApplied, onClose }) {
   );
 }
 
-function ResultSheet({ items, onClose }) {
+function ResultSheet({ items, onErased, onClose }) {
   const { t } = useTranslation();
   const stores = useStores();
   const [atRiskItems, setAtRiskItems] = useState(null);
@@ -78,19 +78,26 @@ function ResultSheet({ items, onClose }) {
         { label: t("storage.undo"), icon: "arrow-undo", tone: "secondary", write: undoCleanup },
       ]}
       dismissLabel={t("common.done")}
-      onErased={onClose}
+      onErased={onErased}
       onDismiss={onClose}
     />
   );
 }
 
 /** "Run cleanup now". The plan is made once, so that exactly the previewed items are removed. */
-export function CleanupSheet({ onClose }) {
+export function CleanupSheet({ onErased, onClose }) {
   const stores = useStores();
   const [items] = useState(() => planCleanupAt(stores, Date.now()));
   const [isApplied, setIsApplied] = useState(false);
 
   if (items.length === 0) return <EmptyPlanSheet onClose={onClose} />;
-  if (isApplied) return <ResultSheet items={items} onClose={onClose} />;
-  return <PreviewSheet items={items} onApplied={() => setIsApplied(true)} onClose={onClose} />;
+  if (isApplied) return <ResultSheet items={items} onErased={onErased} onClose={onClose} />;
+  return (
+    <PreviewSheet
+      items={items}
+      onApplied={() => setIsApplied(true)}
+      onErased={onErased}
+      onClose={onClose}
+    />
+  );
 }

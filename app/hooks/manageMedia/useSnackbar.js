@@ -1,16 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useNotice } from "../useNotice";
 
 const SNACKBAR_DURATION_MS = 8000;
 
-/** Times one Snackbar `message`: `{ text, isError, removedItems }`. `removedItems` adds Undo. */
+/** Times one Snackbar `message`: `{ text, isError, action }`, where `action` is a Button's props. */
 export function useSnackbar() {
-  const { t } = useTranslation();
   const { notice, showNotice } = useNotice(SNACKBAR_DURATION_MS);
-
-  function showRemoval(removedItems) {
-    showNotice({ text: t("manageMedia.removed", { count: removedItems.length }), removedItems });
-  }
-
-  return { message: notice, showMessage: showNotice, showRemoval };
+  return { message: notice, showMessage: showNotice };
 }

@@ -5,8 +5,8 @@ import { restoreAndFindAtRisk } from "../../stores/cleanupPlans";
 import { logError } from "../../utils/logError";
 
 /**
- * Restores items and reports the result to `snackbar`. `atRiskItems` are the restored items that
- * the next cleanup would remove again.
+ * Restores items and reports the result to `snackbar`. `offerUndo(items)` reports their removal there.
+ * `atRiskItems` are the restored items that the next cleanup would remove again.
  */
 export function useRestore(snackbar) {
   const { t } = useTranslation();
@@ -21,10 +21,27 @@ export function useRestore(snackbar) {
       snackbar.showMessage({ text: t("storage.restore.done", { count: items.length }) });
     } catch (error) {
       logError(error);
-      snackbar.showMessage({ text: t("storage.restore.failed"), isError: true });
+      snackbar.showMessage({
+        text: t("storage.restore.failed"),
+        isError: true,
+        action: { label: t("common.tryAgain"), onPress: () => restoreItems(items) },
+      });
     }
     setIsRestoring(false);
   }
 
-  return { restoreItems, isRestoring, atRiskItems, clearAtRiskItems: () => setAtRiskItems([]) };
+  function offerUndo(items) {
+    snackbar.showMessage({
+      text: t("manageMedia.removed", { count: items.length }),
+      action: { label: t("storage.undo"), onPress: () => restoreItems(items) },
+    });
+  }
+
+  return {
+    restoreItems,
+    offerUndo,
+    isRestoring,
+    atRiskItems,
+    clearAtRiskItems: () => setAtRiskItems([]),
+  };
 }

@@ -5,8 +5,10 @@ import { BurstReview } from "../../components/manageMedia/BurstReview";
 import { MediaMessage } from "../../components/manageMedia/MediaMessage";
 import { ParentMediaScreen } from "../../components/manageMedia/ParentMediaScreen";
 import { Snackbar } from "../../components/manageMedia/Snackbar";
+import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { useMediaStore } from "../../context/AppContext";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
+import { useRestore } from "../../hooks/storage/useRestore";
 import { selectBursts } from "../../stores/parentMediaSelectors";
 import { MAX_BURST_GAP_SEC, MIN_BURST_PHOTO_COUNT } from "../../utils/bursts";
 
@@ -15,10 +17,11 @@ export function BurstsScreen() {
   const bursts = useMediaStore(selectBursts);
   const [reviewedBurst, setReviewedBurst] = useState(null);
   const snackbar = useSnackbar();
+  const { offerUndo, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
 
   function handleRemoved(photos) {
     setReviewedBurst(null);
-    snackbar.showRemoval(photos);
+    offerUndo(photos);
   }
 
   const review = reviewedBurst && (
@@ -28,9 +31,16 @@ export function BurstsScreen() {
       onClose={() => setReviewedBurst(null)}
     />
   );
+  const atRiskSheet = atRiskItems.length > 0 && (
+    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
+  );
 
   return (
-    <ParentMediaScreen title={t("manageMedia.bursts.title")} isScrollable={false} overlay={review}>
+    <ParentMediaScreen
+      title={t("manageMedia.bursts.title")}
+      isScrollable={false}
+      overlay={review || atRiskSheet}
+    >
       {bursts.length > 0 ? (
         <BurstList bursts={bursts} onReview={setReviewedBurst} />
       ) : (
@@ -43,7 +53,7 @@ export function BurstsScreen() {
           })}
         />
       )}
-      <Snackbar snackbar={snackbar} hasBottomInset />
+      <Snackbar message={snackbar.message} hasBottomInset />
     </ParentMediaScreen>
   );
 }

@@ -6,11 +6,13 @@ import { ManageMediaToolbar } from "../../components/manageMedia/ManageMediaTool
 import { MediaFilterControl } from "../../components/manageMedia/MediaFilterControl";
 import { SaveSheet } from "../../components/manageMedia/SaveSheet";
 import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
+import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { useMediaStore } from "../../context/AppContext";
 import { useSaveToPhotos } from "../../hooks/manageMedia/useSaveToPhotos";
 import { useSelection } from "../../hooks/manageMedia/useSelection";
 import { useShareItem } from "../../hooks/manageMedia/useShareItem";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
+import { useRestore } from "../../hooks/storage/useRestore";
 import { selectActiveIds, selectStarredIds } from "../../stores/mediaSelectors";
 import { selectUnsavedStarredIds, selectUnsavedIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
@@ -36,6 +38,17 @@ export function ManageMediaScreen({ route }) {
   const saveFlow = useSaveToPhotos(selection);
   const snackbar = useSnackbar();
   const shareItem = useShareItem(snackbar);
+  const { offerUndo, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
+
+  function handleDeleted(items) {
+    setItemsToDelete(null);
+    offerUndo(items);
+  }
+
+  function handleErased(text) {
+    setItemsToDelete(null);
+    snackbar.showMessage({ text });
+  }
 
   const emptyFilter = isGalleryEmpty ? "all" : filter;
   const savedBadge = {
@@ -44,8 +57,17 @@ export function ManageMediaScreen({ route }) {
     text: t("manageMedia.save.statuses.saved"),
     description: t("manageMedia.save.savedDescription"),
   };
+  const saveSheet = saveFlow.step && <SaveSheet flow={saveFlow} />;
   const deleteSheet = itemsToDelete && (
-    <DeleteSheet items={itemsToDelete} snackbar={snackbar} onClose={() => setItemsToDelete(null)} />
+    <DeleteSheet
+      items={itemsToDelete}
+      onDeleted={handleDeleted}
+      onErased={handleErased}
+      onDismiss={() => setItemsToDelete(null)}
+    />
+  );
+  const atRiskSheet = atRiskItems.length > 0 && (
+    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
   );
 
   return (
@@ -62,7 +84,7 @@ export function ManageMediaScreen({ route }) {
         message: t(`manageMedia.filters.${emptyFilter}.emptyMessage`),
       }}
       snackbar={snackbar}
-      sheet={saveFlow.step ? <SaveSheet flow={saveFlow} /> : deleteSheet}
+      sheet={saveSheet || deleteSheet || atRiskSheet}
       renderToolbar={(openPreview) => (
         <ManageMediaToolbar
           selection={selection}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ParentMediaScreen } from "../../components/manageMedia/ParentMediaScreen";
+import { Snackbar } from "../../components/manageMedia/Snackbar";
 import { LinkRow } from "../../components/parent/Row";
 import { Section } from "../../components/parent/Section";
 import { CleanupSection } from "../../components/storage/CleanupSection";
@@ -13,6 +14,7 @@ import { RunCleanupButton } from "../../components/storage/RunCleanupButton";
 import { StorageSummary } from "../../components/storage/StorageSummary";
 import { StorageWarnings } from "../../components/storage/StorageWarnings";
 import { useMediaStore } from "../../context/AppContext";
+import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
 import { selectRemovedItems } from "../../stores/mediaSelectors";
 import { colors } from "../../theme";
 import { RETENTION_DAYS, sumBytes } from "../../utils/cleanup";
@@ -29,11 +31,20 @@ export function StorageScreen({ navigation }) {
   const removedBytes = useMediaStore((state) => sumBytes(selectRemovedItems(state)));
   const [sheetName, setSheetName] = useState(null);
   const OpenSheet = SHEETS_BY_NAME[sheetName];
+  const snackbar = useSnackbar();
+
+  function handleErased(text) {
+    setSheetName(null);
+    snackbar.showMessage({ text });
+  }
 
   return (
     <ParentMediaScreen
       title={t("storage.title")}
-      overlay={OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
+      overlay={
+        OpenSheet && <OpenSheet onErased={handleErased} onClose={() => setSheetName(null)} />
+      }
+      snackbar={<Snackbar message={snackbar.message} hasBottomInset />}
     >
       <StorageSummary />
       <LowSpaceCallout removedBytes={removedBytes} onErase={() => setSheetName("eraseRemoved")} />

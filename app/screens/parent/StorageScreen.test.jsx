@@ -150,6 +150,7 @@ describe("Run cleanup now", () => {
     await press("Erase 2 items");
 
     expect(getStoredItems(services)).toEqual([items[0]]);
+    expect(screen.getByText("2 items erased, 4 MB freed")).toBeOnTheScreen();
   });
 
   test("reports an empty plan", async () => {
