@@ -40,5 +40,7 @@ export function createSettingsStore({ keyValueStore }) {
         return false;
       }
     },
+
+    retryWrite: () => get().updateSettings(changesSinceLaunch),
   }));
 }

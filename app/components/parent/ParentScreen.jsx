@@ -50,6 +50,7 @@ export function ParentScreen({
       </View>
       {isScrollable ? (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          <SettingsWriteError style={[styles.writeError, styles.column]} />
           <ScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
@@ -59,7 +60,6 @@ export function ParentScreen({
               { paddingBottom: insets.bottom + spacing.lg },
             ]}
           >
-            <SettingsWriteError />
             {children}
           </ScrollView>
         </KeyboardAvoidingView>

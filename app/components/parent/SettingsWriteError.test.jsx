@@ -1,0 +1,30 @@
+import { screen } from "@testing-library/react-native";
+import { openParentArea } from "../../../test/support/parentArea";
+import { press, renderApp } from "../../../test/support/renderApp";
+
+const ERROR_TITLE = "Your change was not saved";
+
+describe("a failed write of the settings", () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp();
+    await openParentArea("Turn timer");
+    services.keyValueStore.setFailing("setItem");
+    await press("5 min");
+  });
+
+  test("is reported on screen and to a screen reader", () => {
+    expect(screen.getByText(ERROR_TITLE)).toBeOnTheScreen();
+    expect(services.system.announce).toHaveBeenLastCalledWith(ERROR_TITLE);
+  });
+
+  test("is repeated by Try again", async () => {
+    services.keyValueStore.setFailing("setItem", false);
+
+    await press("Try again");
+
+    expect(services.keyValueStore.getJson("settings").turnMinutes).toBe(5);
+    expect(screen.queryByText(ERROR_TITLE)).toBeNull();
+  });
+});
