@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { LoadingIndicator } from "../components/common/LoadingIndicator";
+import { MascotMessage } from "../components/common/MascotMessage";
 import { NightSky } from "../components/common/NightSky";
 import { Screen } from "../components/common/Screen";
 import { HuntHeader } from "../components/hunt/HuntHeader";
@@ -13,9 +14,9 @@ import { styles } from "./HuntPickerScreen.styles";
 
 export function HuntPickerScreen({ navigation }) {
   const { t } = useTranslation();
-  const isLoaded = useHuntStore((state) => state.isLoaded);
+  const status = useHuntStore((state) => state.status);
   const loadCards = useHuntStore((state) => state.loadCards);
-  useSpokenPrompt(t("hunt.pickHunt"));
+  useSpokenPrompt(status === "ready" ? t("hunt.pickHunt") : null);
 
   useEffect(() => {
     loadCards();
@@ -24,7 +25,15 @@ export function HuntPickerScreen({ navigation }) {
   return (
     <Screen background={<NightSky />}>
       <HuntHeader title={t("hunt.title")} onBack={() => navigation.goBack()} />
-      {isLoaded ? (
+      {status === "loading" && <LoadingIndicator />}
+      {status === "failed" && (
+        <MascotMessage
+          pose="error"
+          title={t("hunt.loadFailed")}
+          action={{ icon: "refresh", label: t("common.tryAgain"), onPress: loadCards }}
+        />
+      )}
+      {status === "ready" && (
         <ScrollView contentContainerStyle={styles.list}>
           {HUNTS.map((hunt) => (
             <HuntOption
@@ -34,8 +43,6 @@ export function HuntPickerScreen({ navigation }) {
             />
           ))}
         </ScrollView>
-      ) : (
-        <LoadingIndicator />
       )}
     </Screen>
   );

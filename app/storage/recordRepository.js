@@ -26,6 +26,8 @@ export function createRecordRepository({ keyValueStore, key, schema }) {
   const writeRecord = (value) => keyValueStore.setItem(key, serializeRecord(schema, value));
 
   return {
+    /** Resolves with null for a missing or corrupt record. Rejects when the read fails. */
+    readOrReject: () => enqueue(readRecord),
     /** Resolves with null for a missing, corrupt or unreadable record. */
     read: () =>
       enqueue(readRecord).catch((error) => {

@@ -33,13 +33,20 @@ export function createHuntStore({ keyValueStore }) {
     }
 
     return {
-      isLoaded: false,
+      /** "loading", "ready" or "failed". */
+      status: "loading",
       cardsByHuntId: {},
       search: null,
 
       async loadCards() {
-        if (get().isLoaded) return;
-        set({ cardsByHuntId: (await repository.read()) ?? {}, isLoaded: true });
+        if (get().status === "ready") return;
+        try {
+          // With empty cards in place of unread ones, the next find would overwrite the progress.
+          set({ cardsByHuntId: (await repository.readOrReject()) ?? {}, status: "ready" });
+        } catch (error) {
+          logError(error);
+          set({ status: "failed" });
+        }
       },
 
       startSearch: (huntId, prompt) => set({ search: { huntId, prompt, status: "searching" } }),

@@ -96,6 +96,16 @@ describe("photo hunt search", () => {
     expect(screen.getByLabelText("Colour hunt, 1 of 6 found")).toBeOnTheScreen();
   });
 
+  test("progress that cannot be read is loaded by Try again", async () => {
+    const { keyValueStore } = await renderApp({ services: createServicesWithFiveFinds() });
+    keyValueStore.getItem.mockRejectedValueOnce(new Error("getItem: injected failure"));
+    await press("Photo hunts");
+
+    await press("Try again");
+
+    expect(screen.getByLabelText("Colour hunt, 5 of 6 found")).toBeOnTheScreen();
+  });
+
   test("a removed photo empties its cell", async () => {
     const services = createServicesWithFiveFinds((index) => ({
       deletedAt: index === 0 ? getTimestampDaysAgo(1) : null,
