@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useSharedValue } from "react-native-reanimated";
 import { drawEditRecipe } from "../../rendering/drawEditRecipe";
-import { waitForPaint } from "./paintScheduling";
-import { recordPicture } from "./recordPicture";
+import { waitForPaint } from "../../rendering/paintScheduling";
+import { recordPicture } from "../../rendering/recordPicture";
 
 const createEmptyPicture = () => recordPicture(() => {});
 

@@ -2,13 +2,13 @@ import { useEffect, useState } from "react";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { drawStroke } from "../../rendering/drawStroke";
+import { recordPicture } from "../../rendering/recordPicture";
 import {
   applyBrushTouch,
   dropCommittedStrokes,
   INITIAL_BRUSH_STATE,
   listLiveStrokes,
 } from "../../utils/brushGesture";
-import { recordPicture } from "./recordPicture";
 import { usePictureDisposal } from "./usePictureDisposal";
 
 /**

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useServices, useStores } from "../../context/AppContext";
 import { createImageLoader } from "../../rendering/imageLoader";
+import { waitForPaint } from "../../rendering/paintScheduling";
 import { logError } from "../../utils/logError";
 import { loadEditSession } from "./loadEditSession";
-import { waitForPaint } from "./paintScheduling";
 
 /** Loads the `session` of `itemId` and owns its images. `status` is "loading", "ready" or "failed". */
 export function useEditSession(itemId) {

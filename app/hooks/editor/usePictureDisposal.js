@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useAnimatedReaction } from "react-native-reanimated";
-import { runAfterPaint, waitForPaint } from "./paintScheduling";
+import { runAfterPaint, waitForPaint } from "../../rendering/paintScheduling";
 
 /** Disposes each value of the shared value `picture` once it is no longer on screen. */
 export function usePictureDisposal(picture) {

@@ -1,8 +1,8 @@
 import { useDerivedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { drawSticker } from "../../rendering/drawSticker";
+import { recordPicture } from "../../rendering/recordPicture";
 import { applyStickerTouch } from "../../utils/stickerGesture";
-import { recordPicture } from "./recordPicture";
 import { usePictureDisposal } from "./usePictureDisposal";
 
 /** Draws and moves stickers on the UI thread, and reports each gesture's result when it ends. */

@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { FILTER_IDS } from "../../rendering/filterCatalog";
 import { FRAME_IDS } from "../../rendering/frameCatalog";
+import { waitForPaint } from "../../rendering/paintScheduling";
 import { renderTrayThumbnail } from "../../rendering/renderTrayThumbnail";
 import { logError } from "../../utils/logError";
-import { waitForPaint } from "./paintScheduling";
 
 const THUMBNAIL_EDGE_PX = 232;
 

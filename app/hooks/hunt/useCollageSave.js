@@ -1,20 +1,14 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import {
-  useHuntStore,
-  useMediaStore,
-  useServices,
-  useSpaceStore,
-  useUsageStore,
-} from "../../context/AppContext";
+import { useHuntStore, useServices, useUsageStore } from "../../context/AppContext";
 import { renderCollage } from "../../rendering/renderCollage";
 import { selectCard } from "../../stores/huntStore";
 import { logError } from "../../utils/logError";
 import { useLowSpace } from "../useLowSpace";
-import { useSound } from "../useSound";
+import { useSaveRenderedPhoto } from "../useSaveRenderedPhoto";
 import { useTimeout } from "../useTimeout";
 
-// Rendering blocks the JavaScript thread, so the saving state is painted first.
+// Rendering blocks the JavaScript thread, so it waits for the transition to the card.
 const RENDER_DELAY_MS = 300;
 
 function getStatus({ isSaved, isLowOnSpace, hasFailed }) {
@@ -28,29 +22,23 @@ function getStatus({ isSaved, isLowOnSpace, hasFailed }) {
  * or "failed".
  */
 export function useCollageSave(hunt, photos) {
-  const { files, haptics } = useServices();
+  const { files } = useServices();
   const isSaved = useHuntStore((state) => selectCard(state, hunt.id).collageId !== null);
   const recordCollage = useHuntStore((state) => state.recordCollage);
-  const addItem = useMediaStore((state) => state.addItem);
-  const checkLowSpace = useSpaceStore((state) => state.checkLowSpace);
   const countEvent = useUsageStore((state) => state.countEvent);
-  const playSound = useSound();
+  const saveRenderedPhoto = useSaveRenderedPhoto();
   const isLowOnSpace = useLowSpace();
   const [hasFailed, setHasFailed] = useState(false);
   const status = getStatus({ isSaved, isLowOnSpace, hasFailed });
 
   async function saveCollage() {
-    if (await checkLowSpace()) return;
     const photoUris = photos.map((photo) => files.getUri(photo.filePath));
-    const bytes = await renderCollage({ files, photoUris, frameId: hunt.frameId });
-    const item = await addItem({
-      kind: "photo",
-      file: await files.writeTemporaryFile(bytes, "jpg"),
-    });
+    const item = await saveRenderedPhoto(() =>
+      renderCollage({ files, photoUris, frameId: hunt.frameId }),
+    );
+    if (!item) return;
     recordCollage(hunt.id, item.id);
     countEvent("hunt_completed");
-    haptics.playSuccess();
-    playSound("save");
   }
 
   function handleFailure(error) {
