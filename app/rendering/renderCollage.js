@@ -1,3 +1,4 @@
+import { copyColorProfile } from "../utils/jpegColorProfile";
 import { drawPhoto } from "./drawPhoto";
 import { drawShape } from "./drawShape";
 import { createFrameShape, listFrameStickerIds } from "./frameCatalog";
@@ -62,7 +63,7 @@ export async function renderCollage({ files, photoUris, frameId }) {
     width: PAGE_SIZE.width * PIXELS_PER_UNIT,
     height: PAGE_SIZE.height * PIXELS_PER_UNIT,
   };
-  return renderJpegBytes(sizePx, async (canvas) => {
+  const jpegBytes = await renderJpegBytes(sizePx, async (canvas) => {
     canvas.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
     drawShape(canvas, PAGE);
     // Each photo is disposed before the next loads: six decoded 12 MP photos need 290 MB.
@@ -76,4 +77,6 @@ export async function renderCollage({ files, photoUris, frameId }) {
       drawShape(canvas, createFrameShape(frameId, PAGE_SIZE), { stickerImages });
     });
   });
+  // The photos come from one phone, so they share a profile.
+  return copyColorProfile(await files.readBytes(photoUris[0]), jpegBytes);
 }

@@ -1,12 +1,15 @@
 import { createFakeFiles } from "../../test/fakes/files";
 import { trackSkiaObjects } from "../../test/support/skiaObjects";
 import { addTestPhoto, decodeBitmap, getColor, getColorName } from "../../test/support/skiaPixels";
+import * as jpegColorProfile from "../utils/jpegColorProfile";
 import { renderCollage } from "./renderCollage";
 
 const COLORS = ["red", "green", "blue", "yellow", "cyan", "magenta"];
 
 describe("renderCollage", () => {
   const files = createFakeFiles();
+  // CanvasKit, unlike the phone's Skia, embeds a profile of its own, so the result cannot show this.
+  const copyColorProfile = jest.spyOn(jpegColorProfile, "copyColorProfile");
   let photoUris;
   let bitmap;
   let skiaObjects;
@@ -33,6 +36,10 @@ describe("renderCollage", () => {
     const [red, green] = getColor(bitmap, 0.01, 0.5);
 
     expect(green).toBeGreaterThan(red);
+  });
+
+  test("takes its colour profile from the first photo", async () => {
+    expect(copyColorProfile.mock.lastCall[0]).toEqual(await files.readBytes(photoUris[0]));
   });
 
   test("leaves no Skia object undisposed", () => {
