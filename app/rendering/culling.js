@@ -2,6 +2,7 @@
 // transparent, and most of the rest hides the photo.
 import { ClipOp, Skia } from "@shopify/react-native-skia";
 import stickerRegions from "../../assets/stickers/regions.json";
+import { getStickerEdge } from "../utils/stickerGeometry";
 import { getOpaqueBorderWidth } from "./frameCatalog";
 
 const { gridCellCount, regionsById } = stickerRegions;
@@ -10,7 +11,7 @@ function clipStickerRegion(canvas, { sticker, size, regionName, clipOp }) {
   const pathData = regionsById[sticker.stickerId]?.[regionName];
   if (!pathData) return;
 
-  const cellSize = (sticker.scale * Math.min(size.width, size.height)) / gridCellCount;
+  const cellSize = getStickerEdge(sticker, size) / gridCellCount;
   const matrix = Skia.Matrix()
     .translate(sticker.x * size.width, sticker.y * size.height)
     .rotate(sticker.rotation)

@@ -1,4 +1,5 @@
 import { FilterMode, MipmapMode } from "@shopify/react-native-skia";
+import { getStickerEdge } from "../utils/stickerGeometry";
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
@@ -9,7 +10,7 @@ export function drawSticker(canvas, { sticker, stickerImages, size }) {
   if (!image) return;
 
   const edgePx = image.width();
-  const scale = (sticker.scale * Math.min(size.width, size.height)) / edgePx;
+  const scale = getStickerEdge(sticker, size) / edgePx;
   canvas.save();
   canvas.translate(sticker.x * size.width, sticker.y * size.height);
   canvas.rotate(sticker.rotation * DEGREES_PER_RADIAN, 0, 0);

@@ -1,20 +1,19 @@
 import * as Speech from "expo-speech";
 import { AccessibilityInfo, Platform } from "react-native";
+import { LOCALE } from "../utils/format";
 import { logError } from "../utils/logError";
 import { configureAudioSession } from "./audioSession";
-
-const LANGUAGE = "en-GB";
 
 /** Returns the options that select an on-device English voice, or null when there is none. */
 async function selectLocalVoice() {
   // Every iOS voice is synthesised on the device.
-  if (Platform.OS === "ios") return { language: LANGUAGE };
+  if (Platform.OS === "ios") return { language: LOCALE };
 
   // An Android voice may send its text to a server unless its identifier ends in "-local".
   const localVoices = (await Speech.getAvailableVoicesAsync()).filter(
     ({ identifier, language }) => identifier.endsWith("-local") && language.startsWith("en"),
   );
-  const voice = localVoices.find(({ language }) => language === LANGUAGE) ?? localVoices[0];
+  const voice = localVoices.find(({ language }) => language === LOCALE) ?? localVoices[0];
   return voice ? { voice: voice.identifier } : null;
 }
 

@@ -1,6 +1,6 @@
 import { isCleanupDue } from "../utils/cleanup";
 import { logError } from "../utils/logError";
-import { getItemIds } from "../utils/mediaItems";
+import { getItemIds, isRemoved } from "../utils/mediaItems";
 import { planCleanupAt } from "./cleanupPlans";
 import { selectItem } from "./mediaSelectors";
 
@@ -9,6 +9,11 @@ export async function applyCleanup({ media, settings, usage }, items) {
   await media.getState().softDeleteItems(getItemIds(items));
   await settings.getState().updateSettings({ lastCleanupAt: new Date().toISOString() });
   usage.getState().countEvent("cleanup_run");
+}
+
+/** Starts `cleanupSchedule`. Its first run is a whole interval away, which leaves time to save items. */
+export function startCleanupSchedule({ settings }, cleanupSchedule) {
+  settings.getState().updateSettings({ cleanupSchedule, lastCleanupAt: new Date().toISOString() });
 }
 
 async function runScheduledCleanup(stores) {
@@ -26,8 +31,8 @@ async function runScheduledCleanup(stores) {
   try {
     await applyCleanup(stores, items);
   } catch (error) {
-    const isRemoved = (item) => selectItem(stores.media.getState(), item.id).deletedAt !== null;
-    await setNoticeCount(items.filter(isRemoved).length);
+    const currentItems = items.map((item) => selectItem(stores.media.getState(), item.id));
+    await setNoticeCount(currentItems.filter(isRemoved).length);
     throw error;
   }
 }

@@ -1,12 +1,11 @@
 import { findItem } from "../storage/mediaShards";
-import { getItemIds, isActive } from "../utils/mediaItems";
+import { getItemIds, isActive, isRemoved } from "../utils/mediaItems";
 import { compareNewestFirst } from "../utils/mediaOrder";
 
 /** The records, and their ids in lists that are sorted newest first. */
 export const EMPTY_MEDIA_INDEX = { shards: {}, activeIds: [], starredIds: [], removedIds: [] };
 
 const isStarred = (item) => isActive(item) && item.starred;
-const isRemoved = (item) => item !== null && item.deletedAt !== null;
 
 /** Binary search for the index that `item` has, or would have, in `sortedIds`. */
 function findSortedIndex(sortedIds, item, getItem) {

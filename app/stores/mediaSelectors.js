@@ -3,6 +3,10 @@ import { findItem } from "../storage/mediaShards";
 
 // Every list is sorted newest first, by `createdAt`.
 
+export function selectIsMediaReady(state) {
+  return state.status === "ready";
+}
+
 /** Returns the item, active or removed, or null when `id` is null or unknown. */
 export function selectItem(state, id) {
   return id ? findItem(state.shards, id) : null;

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInWeek } from "date-fns/constants";
-import { isActive } from "./mediaItems";
+import { isActive, isRemoved } from "./mediaItems";
 import { compareOldestFirst } from "./mediaOrder";
 
 /** The days that a removed item stays in Recently removed. */
@@ -53,5 +53,5 @@ export function getRetentionDaysLeft(item, nowMs) {
 }
 
 export function isRetentionExpired(item, nowMs) {
-  return item.deletedAt !== null && getRetentionDaysLeft(item, nowMs) === 0;
+  return isRemoved(item) && getRetentionDaysLeft(item, nowMs) === 0;
 }

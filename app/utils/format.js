@@ -1,6 +1,8 @@
 import { format } from "date-fns/format";
 import prettyBytes from "pretty-bytes";
 
+export const LOCALE = "en-GB";
+
 /** Formats `durationSec` as minutes and seconds, such as "0:05". */
 export function formatDuration(durationSec) {
   const wholeSec = Math.round(durationSec);
@@ -9,7 +11,7 @@ export function formatDuration(durationSec) {
 
 /** Formats `bytes` in decimal units, as the phones' storage screens do, such as "1.2 GB". */
 export function formatBytes(bytes) {
-  return prettyBytes(bytes, { locale: "en-GB", maximumFractionDigits: 1, nonBreakingSpace: true });
+  return prettyBytes(bytes, { locale: LOCALE, maximumFractionDigits: 1, nonBreakingSpace: true });
 }
 
 /** Formats an ISO `dateTime` in the device's time zone, such as "8 January 2027, 14:03". */

@@ -37,10 +37,16 @@ export function getStickerCenter(sticker, photoRect) {
   return { x: sticker.x * photoRect.width, y: sticker.y * photoRect.height };
 }
 
+/** Returns the edge of the square in which `sticker` is drawn, in the unit of `photoSize`. */
+export function getStickerEdge(sticker, photoSize) {
+  "worklet";
+  return sticker.scale * Math.min(photoSize.width, photoSize.height);
+}
+
 /** Returns the edge of the square that outlines `sticker` and takes its touches. */
 export function getSelectionEdge(sticker, photoRect) {
   "worklet";
-  return sticker.scale * Math.min(photoRect.width, photoRect.height) + 2 * SELECTION_PADDING;
+  return getStickerEdge(sticker, photoRect) + 2 * SELECTION_PADDING;
 }
 
 /** Keeps `sticker` at a touchable size, with a touchable part of it on the photo. */

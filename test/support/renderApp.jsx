@@ -14,6 +14,7 @@ View.prototype.measure = (callback) => callback(0, 0, 130, 130, 0, 0);
 
 // i18next would show the key in place of the text. A console error fails the test.
 i18n.options.parseMissingKeyHandler = (key) => console.error(`No text for key "${key}"`);
+i18n.options.missingInterpolationHandler = (text) => console.error(`Missing value in "${text}"`);
 
 /** Advances the fake clock by `durationMs` and settles pending promises. */
 export async function advanceTime(durationMs = 0) {

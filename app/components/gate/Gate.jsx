@@ -3,6 +3,7 @@ import { useGateStore } from "../../context/AppContext";
 import { useGate } from "../../hooks/gate/useGate";
 import { useSessionExpiry } from "../../hooks/gate/useSessionExpiry";
 import { useSpokenPrompt } from "../../hooks/useSpokenPrompt";
+import { PIN_RESET_DELAY_HOURS } from "../../utils/gateRules";
 import { LoadingIndicator } from "../common/LoadingIndicator";
 import { Button } from "../parent/Button";
 import { GateFrame } from "./GateFrame";
@@ -51,7 +52,7 @@ export function Gate({ purpose, onUnlock, onClose }) {
       <MessageStep
         pose="idle"
         title={t(`gate.${step}.title`)}
-        message={t(`gate.${step}.message`)}
+        message={t(`gate.${step}.message`, { hourCount: PIN_RESET_DELAY_HOURS })}
         onClose={onClose}
       >
         <Button label={t("gate.continue")} onPress={onUnlock} />

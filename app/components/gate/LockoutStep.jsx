@@ -4,6 +4,7 @@ import { useGateStore } from "../../context/AppContext";
 import { useInterval } from "../../hooks/useInterval";
 import { colors } from "../../theme";
 import { formatDuration } from "../../utils/format";
+import { MAX_FAILED_ATTEMPTS } from "../../utils/gateRules";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { styles } from "./LockoutStep.styles";
@@ -21,7 +22,7 @@ export function LockoutStep({ onClose }) {
     <MessageStep
       pose="inactive"
       title={t("gate.lockout.title")}
-      message={t("gate.lockout.message")}
+      message={t("gate.lockout.message", { attemptCount: MAX_FAILED_ATTEMPTS })}
       onClose={onClose}
     >
       <View

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useGateStore } from "../../context/AppContext";
 import { useAttemptStatus } from "../../hooks/gate/useAttemptStatus";
 import { formatDateTime } from "../../utils/format";
-import { getPinResetTimeMs } from "../../utils/gateRules";
+import { getPinResetTimeMs, PIN_RESET_DELAY_HOURS } from "../../utils/gateRules";
 import { Button } from "../parent/Button";
 import { PinActionSheet } from "./PinActionSheet";
 import { PinPrompt } from "./PinPrompt";
@@ -39,8 +39,8 @@ export function PinStep({ wasRejected, onSubmit, onClose }) {
           <PinActionSheet
             icon="time"
             title={t("gate.pinReset.title")}
-            message={t("gate.pinReset.message")}
-            confirmLabel={t("gate.pinReset.confirm")}
+            message={t("gate.pinReset.message", { hourCount: PIN_RESET_DELAY_HOURS })}
+            confirmLabel={t("gate.pinReset.confirm", { hourCount: PIN_RESET_DELAY_HOURS })}
             onConfirm={requestPinReset}
             onClose={() => setIsResetSheetOpen(false)}
           />

@@ -4,6 +4,7 @@ import { useGateStore } from "../../context/AppContext";
 import { useAttemptStatus } from "../../hooks/gate/useAttemptStatus";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
+import { PARENT_SESSION_MINUTES } from "../../utils/gateRules";
 import { Text } from "../common/Text";
 import { KeypadPrompt } from "./KeypadPrompt";
 import { styles } from "./ProblemStep.styles";
@@ -24,7 +25,7 @@ export function ProblemStep({ purpose, wasRejected, onSubmit, onClose }) {
     <KeypadPrompt
       icon="lock-closed"
       title={t(`gate.purpose.${purpose}.title`)}
-      message={t(`gate.purpose.${purpose}.message`)}
+      message={t(`gate.purpose.${purpose}.message`, { minuteCount: PARENT_SESSION_MINUTES })}
       minLength={1}
       maxLength={MAX_ANSWER_LENGTH}
       status={status}

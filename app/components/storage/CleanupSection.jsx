@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useSettingsStore } from "../../context/AppContext";
+import { useSettingsStore, useStores } from "../../context/AppContext";
+import { startCleanupSchedule } from "../../stores/maintenance";
 import { colors } from "../../theme";
 import { CLEANUP_AGE_DAYS_OPTIONS, CLEANUP_SCHEDULE_OPTIONS } from "../../utils/settings";
 import { Text } from "../common/Text";
@@ -10,13 +11,13 @@ import { styles } from "./CleanupSection.styles";
 
 export function CleanupSection({ onScheduleEnabled }) {
   const { t } = useTranslation();
+  const stores = useStores();
   const settings = useSettingsStore((state) => state.settings);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   function changeSchedule(cleanupSchedule) {
     if (cleanupSchedule !== settings.cleanupSchedule && cleanupSchedule !== "off") {
-      // The first run is a whole interval away, which leaves time to save items.
-      updateSettings({ cleanupSchedule, lastCleanupAt: new Date().toISOString() });
+      startCleanupSchedule(stores, cleanupSchedule);
       onScheduleEnabled();
     } else {
       updateSettings({ cleanupSchedule });

@@ -27,7 +27,10 @@ export function LowSpaceCallout({ removedBytes, onErase }) {
       action={
         canErase
           ? { label: t("storage.erase.action"), tone: "danger", onPress: onErase }
-          : { label: t("manageMedia.title"), onPress: () => navigation.navigate("ManageMedia") }
+          : {
+              label: t("parent.titles.ManageMedia"),
+              onPress: () => navigation.navigate("ManageMedia"),
+            }
       }
     />
   );

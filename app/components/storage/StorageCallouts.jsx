@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLowSpace } from "../../hooks/useLowSpace";
-import { selectRemovedItems } from "../../stores/mediaSelectors";
+import { selectIsMediaReady, selectRemovedItems } from "../../stores/mediaSelectors";
 import { selectBursts, selectUnsavedStarredIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { sumBytes } from "../../utils/cleanup";
@@ -17,7 +17,7 @@ export function StorageCallouts() {
   const navigation = useNavigation();
   const isLowOnSpace = useLowSpace();
   const unseenCleanupCount = useSettingsStore((state) => state.settings.unseenCleanupCount);
-  const isLoaded = useMediaStore((state) => state.status === "ready");
+  const isLoaded = useMediaStore(selectIsMediaReady);
   const removedCount = useMediaStore(selectRemovedItems).length;
   const erasedCount = Math.max(unseenCleanupCount - removedCount, 0);
   const unsavedStarredCount = useMediaStore(selectUnsavedStarredIds).length;

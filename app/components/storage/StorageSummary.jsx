@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { useMediaStore, useSettingsStore } from "../../context/AppContext";
 import { useLoadFailure } from "../../hooks/manageMedia/useLoadFailure";
+import { selectIsMediaReady } from "../../stores/mediaSelectors";
 import { selectStorageUsage } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { formatBytes } from "../../utils/format";
@@ -39,7 +40,7 @@ function StorageTotals() {
 /** The gallery's size and item count, against the budget and the limit. */
 export function StorageSummary() {
   const { t } = useTranslation();
-  const isReady = useMediaStore((state) => state.status === "ready");
+  const isReady = useMediaStore(selectIsMediaReady);
   const loadFailure = useLoadFailure();
   if (loadFailure) return <Callout icon="alert-circle" color={colors.danger} {...loadFailure} />;
 

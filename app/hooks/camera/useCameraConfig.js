@@ -39,8 +39,7 @@ export function useCameraConfig({ cameraLock, permissions }) {
     mode,
     facing,
     zoomFactor,
-    // An attached microphone suppresses haptics on iOS, so it is detached outside video mode.
-    isMuted: mode !== "video" || !permissions.hasMicrophone,
+    isMuted: !permissions.hasMicrophone,
     deviceRotation,
     isPortraitLocked,
     changeMode,

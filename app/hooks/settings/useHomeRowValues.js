@@ -6,7 +6,12 @@ import {
   useSettingsStore,
 } from "../../context/AppContext";
 import { selectHasPin } from "../../stores/gateStore";
-import { selectActiveIds, selectRemovedItems } from "../../stores/mediaSelectors";
+import {
+  selectActiveIds,
+  selectIsMediaReady,
+  selectRemovedItems,
+} from "../../stores/mediaSelectors";
+import { LOCALE } from "../../utils/format";
 
 /** Returns the current value that the parent home shows for each route. */
 export function useHomeRowValues() {
@@ -14,12 +19,12 @@ export function useHomeRowValues() {
   const { usage } = useServices();
   const settings = useSettingsStore((state) => state.settings);
   const hasPin = useGateStore(selectHasPin);
-  const isMediaReady = useMediaStore((state) => state.status === "ready");
+  const isMediaReady = useMediaStore(selectIsMediaReady);
   const activeCount = useMediaStore((state) => selectActiveIds(state).length);
   const removedCount = useMediaStore((state) => selectRemovedItems(state).length);
 
   const formatSwitch = (isOn) => t(isOn ? "parent.values.on" : "parent.values.off");
-  const formatCount = (count) => (isMediaReady ? count.toLocaleString("en-GB") : undefined);
+  const formatCount = (count) => (isMediaReady ? count.toLocaleString(LOCALE) : undefined);
 
   function formatSounds({ soundsEnabled, voiceEnabled }) {
     if (soundsEnabled === voiceEnabled) return formatSwitch(soundsEnabled);
@@ -28,7 +33,7 @@ export function useHomeRowValues() {
 
   return {
     ManageMedia: formatCount(activeCount),
-    Storage: t(`parent.values.cleanupSchedule.${settings.cleanupSchedule}`),
+    Storage: t(`storage.schedules.${settings.cleanupSchedule}`),
     RecentlyRemoved: formatCount(removedCount),
     TurnTimer: t("parent.values.turnMinutes", { count: settings.turnMinutes }),
     Sounds: formatSounds(settings),

@@ -72,7 +72,7 @@ export function ManageMediaScreen({ route }) {
 
   return (
     <SelectionScreen
-      title={t("manageMedia.title")}
+      title={t("parent.titles.ManageMedia")}
       ids={ids}
       selection={selection}
       gridKey={filter}

@@ -9,6 +9,7 @@ import { IllustratedCard } from "../../components/settings/IllustratedCard";
 import { useGateStore } from "../../context/AppContext";
 import { selectHasPin } from "../../stores/gateStore";
 import { colors } from "../../theme";
+import { PIN_RESET_DELAY_HOURS } from "../../utils/gateRules";
 
 export function PinScreen({ navigation }) {
   const { t } = useTranslation();
@@ -62,7 +63,7 @@ export function PinScreen({ navigation }) {
           icon="time"
           color={colors.blue}
           title={t("parent.pin.reset.title")}
-          description={t("parent.pin.reset.message")}
+          description={t("parent.pin.reset.message", { hourCount: PIN_RESET_DELAY_HOURS })}
         />
       </Section>
     </ParentScreen>

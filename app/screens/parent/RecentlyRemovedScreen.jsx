@@ -52,7 +52,7 @@ export function RecentlyRemovedScreen() {
 
   return (
     <SelectionScreen
-      title={t("storage.removed.title")}
+      title={t("parent.titles.RecentlyRemoved")}
       ids={ids}
       selection={selection}
       gridHeader={

@@ -40,7 +40,7 @@ export function StorageScreen({ navigation }) {
 
   return (
     <ParentMediaScreen
-      title={t("storage.title")}
+      title={t("parent.titles.Storage")}
       overlay={
         OpenSheet && <OpenSheet onErased={handleErased} onClose={() => setSheetName(null)} />
       }
@@ -56,7 +56,7 @@ export function StorageScreen({ navigation }) {
         <LinkRow
           icon="arrow-undo"
           color={colors.danger}
-          title={t("storage.removed.title")}
+          title={t("parent.titles.RecentlyRemoved")}
           value={removedBytes > 0 ? formatBytes(removedBytes) : t("storage.removed.noSize")}
           onPress={() => navigation.navigate("RecentlyRemoved")}
         />
