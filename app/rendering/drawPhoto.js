@@ -3,7 +3,7 @@ import { findFilter } from "./filterCatalog";
 import { createGradientShader } from "./gradient";
 
 /** Returns the centred part of `photo` that has the aspect ratio of `size`. */
-function getCropRect(photo, size) {
+function getCenteredSourceRect(photo, size) {
   const scale = Math.min(photo.width() / size.width, photo.height() / size.height);
   const width = size.width * scale;
   const height = size.height * scale;
@@ -14,7 +14,7 @@ function getPointInRect(rect, fraction) {
   return { x: rect.x + fraction.x * rect.width, y: rect.y + fraction.y * rect.height };
 }
 
-function createPhotoShader(photo, gradient, cropRect) {
+function createPhotoShader(photo, gradient, sourceRect) {
   const photoShader = photo.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
@@ -26,8 +26,8 @@ function createPhotoShader(photo, gradient, cropRect) {
 
   const gradientShader = createGradientShader({
     colors: gradient.colors,
-    start: getPointInRect(cropRect, gradient.start),
-    end: getPointInRect(cropRect, gradient.end),
+    start: getPointInRect(sourceRect, gradient.start),
+    end: getPointInRect(sourceRect, gradient.end),
   });
   const blendShader = Skia.Shader.MakeBlend(BlendMode.HardLight, photoShader, gradientShader);
   photoShader.dispose();
@@ -38,18 +38,18 @@ function createPhotoShader(photo, gradient, cropRect) {
 /** Covers `size` with `photo`, scaling and filtering it in one pass over the pixels. */
 export function drawPhoto(canvas, { photo, filterId, size }) {
   const filter = findFilter(filterId);
-  const cropRect = getCropRect(photo, size);
-  const shader = createPhotoShader(photo, filter?.gradient, cropRect);
+  const sourceRect = getCenteredSourceRect(photo, size);
+  const shader = createPhotoShader(photo, filter?.gradient, sourceRect);
   const colorFilter = filter && Skia.ColorFilter.MakeMatrix(filter.matrix);
   const paint = Skia.Paint();
   paint.setShader(shader);
   if (colorFilter) paint.setColorFilter(colorFilter);
 
-  const scale = size.width / cropRect.width;
+  const scale = size.width / sourceRect.width;
   canvas.save();
   canvas.scale(scale, scale);
-  canvas.translate(-cropRect.x, -cropRect.y);
-  canvas.drawRect(cropRect, paint);
+  canvas.translate(-sourceRect.x, -sourceRect.y);
+  canvas.drawRect(sourceRect, paint);
   canvas.restore();
 
   paint.dispose();

@@ -2,7 +2,7 @@ import { useEventListener } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { View } from "react-native";
-import { useIsAppActive } from "./appState";
+import { useIsNativeAppActive } from "./appState";
 import { useAudioSessionLock } from "./audioSession";
 import { styles } from "./VideoPlayer.styles";
 
@@ -46,7 +46,7 @@ export function VideoPlayer({ uri, isPlaying, onProgress, onEnd, onError, style 
   }, [player]);
 
   // The library pauses in the background and does not resume by itself.
-  const shouldPlay = useIsAppActive() && isPlaying;
+  const shouldPlay = useIsNativeAppActive() && isPlaying;
   useAudioSessionLock(shouldPlay);
   useEffect(() => {
     if (!shouldPlay) {

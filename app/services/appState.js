@@ -10,6 +10,6 @@ export function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
-export function useIsAppActive() {
+export function useIsNativeAppActive() {
   return useSyncExternalStore(subscribeToAppState, getAppState) === "active";
 }

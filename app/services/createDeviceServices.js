@@ -1,5 +1,5 @@
 import { createAudioService } from "./audio";
-import { CameraPreview } from "./camera/CameraPreview";
+import { DeviceCamera } from "./camera/DeviceCamera";
 import { crypto } from "./crypto";
 import { createFilesService } from "./files";
 import { haptics } from "./haptics";
@@ -20,7 +20,7 @@ import { videos } from "./videos";
 export function createDeviceServices() {
   return {
     audio: createAudioService(),
-    camera: { Preview: CameraPreview },
+    camera: { Preview: DeviceCamera },
     crypto,
     files: createFilesService(),
     haptics,

@@ -1,8 +1,7 @@
 import * as v from "valibot";
 import { MAX_FAILED_ATTEMPTS } from "../utils/gateRules";
-import { createRecordRepository, parseRecord } from "./recordRepository";
+import { createRecordRepository } from "./recordRepository";
 
-const KEY = "gate";
 const EMPTY_RECORD = { failedAttemptCount: 0, pin: null, pinResetRequestedAt: null };
 
 // With the fallbacks, an invalid value in another field does not discard the PIN.
@@ -16,11 +15,11 @@ const gateSchema = v.object({
 });
 
 export function createGateRepository(keyValueStore) {
-  const { write } = createRecordRepository({ keyValueStore, key: KEY, schema: gateSchema });
+  const repository = createRecordRepository({ keyValueStore, key: "gate", schema: gateSchema });
 
   return {
     /** Rejects on a storage error, because an unread record may hold a PIN. */
-    read: async () => parseRecord(gateSchema, await keyValueStore.getItem(KEY)) ?? EMPTY_RECORD,
-    write,
+    read: async () => (await repository.readOrReject()) ?? EMPTY_RECORD,
+    write: repository.write,
   };
 }

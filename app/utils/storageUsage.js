@@ -12,16 +12,16 @@ export function measureStorageUsage(items) {
 }
 
 /** Names the exceeded limits. A "starredOver" warning is one that no cleanup can resolve. */
-export function listStorageWarnings(usage, { budgetBytes, countLimit, protectStarred }) {
-  const protectedBytes = protectStarred ? usage.bytesByCategory.starred : 0;
-  const protectedCount = protectStarred ? usage.starredCount : 0;
+export function listStorageWarnings(storageUsage, { budgetBytes, countLimit, protectStarred }) {
+  const protectedBytes = protectStarred ? storageUsage.bytesByCategory.starred : 0;
+  const protectedCount = protectStarred ? storageUsage.starredCount : 0;
   const warnings = [];
 
   if (protectedBytes > budgetBytes) warnings.push("starredOverBudget");
-  else if (usage.totalBytes > budgetBytes) warnings.push("overBudget");
+  else if (storageUsage.totalBytes > budgetBytes) warnings.push("overBudget");
 
   if (protectedCount > countLimit) warnings.push("starredOverLimit");
-  else if (usage.itemCount > countLimit) warnings.push("overLimit");
+  else if (storageUsage.itemCount > countLimit) warnings.push("overLimit");
 
   return warnings;
 }

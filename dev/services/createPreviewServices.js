@@ -1,7 +1,7 @@
 import { createAudioService } from "../../app/services/audio";
 import { crypto } from "../../app/services/crypto";
 import { VideoPlayer } from "../../app/services/VideoPlayer";
-import { CameraPreview } from "./camera/CameraPreview";
+import { SimulatedCamera } from "./camera/SimulatedCamera";
 import { mail, photoLibrary, sharing } from "./exporting";
 import { haptics, keepAwake, speech } from "./feedback";
 import { files } from "./files";
@@ -15,7 +15,7 @@ import { createUsage } from "./usage";
 export function createPreviewServices() {
   return {
     audio: createAudioService(),
-    camera: { Preview: CameraPreview },
+    camera: { Preview: SimulatedCamera },
     crypto,
     files,
     haptics,

@@ -13,7 +13,9 @@ import { IconRotationContext } from "./UprightIcon";
 export function CameraControls({ config, capture, canCapture, celebration, banner, onOpenScreen }) {
   return (
     <IconRotationContext value={config.isPortraitLocked ? 0 : config.deviceRotation}>
-      {celebration && <Confetti key={celebration.item.id} isBurst={celebration.isBurst} />}
+      {celebration && (
+        <Confetti key={celebration.item.id} isRepeatCapture={celebration.isRepeatCapture} />
+      )}
       <View style={styles.top}>
         {capture.isRecording && <RecordingTime />}
         {capture.isRecording && (

@@ -21,25 +21,25 @@ function createKeyframe({ x, y, degrees, scale, opacity }) {
   return { opacity, transform };
 }
 
-const LANDED = { x: 0, y: 0, degrees: -5, scale: 0.34 };
+const END_TRANSFORM = { x: 0, y: 0, degrees: -5, scale: 0.34 };
 
-export const fullFlight = {
+export const captureAnimation = {
   animationName: {
     from: createKeyframe({ x: 130, y: -300, degrees: 0, scale: 1.5, opacity: 0 }),
     "20%": createKeyframe({ x: 120, y: -290, degrees: -4, scale: 1.1, opacity: 1 }),
     "50%": createKeyframe({ x: 100, y: -260, degrees: -10, scale: 1, opacity: 1 }),
-    "90%": createKeyframe({ ...LANDED, opacity: 1 }),
-    to: createKeyframe({ ...LANDED, opacity: 0 }),
+    "90%": createKeyframe({ ...END_TRANSFORM, opacity: 1 }),
+    to: createKeyframe({ ...END_TRANSFORM, opacity: 0 }),
   },
   animationDuration: "1s",
   animationTimingFunction: "ease-in-out",
 };
 
-export const shortFlight = {
+export const repeatCaptureAnimation = {
   animationName: {
     from: createKeyframe({ x: 30, y: -110, degrees: -12, scale: 0.6, opacity: 1 }),
-    "85%": createKeyframe({ ...LANDED, opacity: 1 }),
-    to: createKeyframe({ ...LANDED, opacity: 0 }),
+    "85%": createKeyframe({ ...END_TRANSFORM, opacity: 1 }),
+    to: createKeyframe({ ...END_TRANSFORM, opacity: 0 }),
   },
   animationDuration: durations.slow,
 };

@@ -1,20 +1,20 @@
 import { View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
-import { fadeInOut, mascotPeek, styles } from "./Confetti.styles";
+import { fadeInOut, slideInOut, styles } from "./Confetti.styles";
 import { CONFETTI_PIECES } from "./confettiPieces";
 import { Mascot } from "./Mascot";
 
-const BURST_PIECE_COUNT = 10;
+const REPEAT_PIECE_COUNT = 10;
 
-/** Plays once when it mounts and takes no touches. A burst gets fewer pieces and no mascot. */
-export function Confetti({ isBurst = false }) {
+/** Plays once when it mounts and takes no touches. A repeat gets fewer pieces and no mascot. */
+export function Confetti({ isRepeatCapture = false }) {
   const isMotionReduced = useReducedMotion();
-  const pieces = isBurst ? CONFETTI_PIECES.slice(0, BURST_PIECE_COUNT) : CONFETTI_PIECES;
+  const pieces = isRepeatCapture ? CONFETTI_PIECES.slice(0, REPEAT_PIECE_COUNT) : CONFETTI_PIECES;
 
   return (
     <View testID="confetti" style={styles.layer}>
-      {!isBurst && (
-        <Animated.View style={[styles.mascot, isMotionReduced ? fadeInOut : mascotPeek]}>
+      {!isRepeatCapture && (
+        <Animated.View style={[styles.mascot, isMotionReduced ? fadeInOut : slideInOut]}>
           <Mascot pose="success" size={170} />
         </Animated.View>
       )}

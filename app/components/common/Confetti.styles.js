@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
 const OFF_SCREEN = { opacity: 0, transform: [{ translateX: 140 }, { rotate: "20deg" }] };
 const ON_SCREEN = { opacity: 1, transform: [{ translateX: 0 }, { rotate: "-12deg" }] };
 
-export const mascotPeek = {
+export const slideInOut = {
   animationName: { from: OFF_SCREEN, "20%": ON_SCREEN, "80%": ON_SCREEN, to: OFF_SCREEN },
   animationDuration: "1.6s",
 };

@@ -5,20 +5,23 @@ import Animated from "react-native-reanimated";
 import { popIn, useMotion } from "../common/animations";
 import { IconButton } from "../common/IconButton";
 import { Picture } from "../common/Picture";
-import { sparkFlight, styles } from "./StarButton.styles";
+import { particleAnimation, styles } from "./StarButton.styles";
 
-const SPARK_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
+const PARTICLE_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
 const STAR = <Picture name="star" size={56} />;
 
 function AnimatedStar() {
   const entrance = useMotion(popIn);
-  const flight = useMotion(sparkFlight, null);
+  const particleMotion = useMotion(particleAnimation, null);
 
   return (
     <>
-      {SPARK_ANGLES.map((angle) => (
-        <View key={angle} style={[styles.sparkOrigin, { transform: [{ rotate: `${angle}deg` }] }]}>
-          <Animated.View style={[styles.spark, flight]} />
+      {PARTICLE_ANGLES.map((angle) => (
+        <View
+          key={angle}
+          style={[styles.particleOrigin, { transform: [{ rotate: `${angle}deg` }] }]}
+        >
+          <Animated.View style={[styles.particle, particleMotion]} />
         </View>
       ))}
       <Animated.View style={entrance}>{STAR}</Animated.View>

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { colors, radii } from "../../theme";
 
 export const styles = StyleSheet.create({
-  sparkOrigin: { position: "absolute", pointerEvents: "none" },
-  spark: {
+  particleOrigin: { position: "absolute", pointerEvents: "none" },
+  particle: {
     width: 8,
     height: 16,
     borderRadius: radii.full,
@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
   },
 });
 
-export const sparkFlight = {
+export const particleAnimation = {
   animationName: {
     from: { opacity: 1, transform: [{ translateY: -20 }, { scale: 1 }] },
     "60%": { opacity: 1 },

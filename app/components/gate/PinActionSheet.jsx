@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { logError } from "../../utils/logError";
+import { ErrorMessage } from "../parent/ErrorMessage";
 import { ParentSheet } from "../parent/ParentSheet";
-import { ErrorMessage } from "../settings/ErrorMessage";
 
 /** Confirms a change to the PIN. It closes when `onConfirm` resolves, and shows a rejection. */
 export function PinActionSheet({ confirmLabel, confirmTone, onConfirm, onClose, ...sheetProps }) {

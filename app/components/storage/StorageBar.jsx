@@ -8,10 +8,10 @@ import { styles } from "./StorageBar.styles";
 const COLORS_BY_CATEGORY = { starred: colors.accent, photo: colors.blue, video: colors.violet };
 
 /** A bar that is full at `budgetBytes`, split by category, and its legend. */
-export function StorageBar({ usage, budgetBytes }) {
+export function StorageBar({ storageUsage, budgetBytes }) {
   const { t } = useTranslation();
-  const fullBarBytes = Math.max(budgetBytes, usage.totalBytes);
-  const categories = Object.entries(usage.bytesByCategory).map(([category, bytes]) => ({
+  const fullBarBytes = Math.max(budgetBytes, storageUsage.totalBytes);
+  const categories = Object.entries(storageUsage.bytesByCategory).map(([category, bytes]) => ({
     label: t(`storage.summary.categories.${category}`),
     backgroundColor: COLORS_BY_CATEGORY[category],
     bytes,

@@ -14,25 +14,25 @@ import { styles } from "./StorageSummary.styles";
 
 function StorageTotals() {
   const { t } = useTranslation();
-  const usage = useMediaStore(selectStorageUsage);
+  const storageUsage = useMediaStore(selectStorageUsage);
   const { budgetBytes, countLimit } = useSettingsStore((state) => state.settings);
-  const isOverBudget = usage.totalBytes > budgetBytes;
-  const isOverLimit = usage.itemCount > countLimit;
+  const isOverBudget = storageUsage.totalBytes > budgetBytes;
+  const isOverLimit = storageUsage.itemCount > countLimit;
 
   return (
     <>
       <View accessible style={styles.totals}>
         <Text variant="title" color={isOverBudget ? colors.dangerLight : colors.text}>
-          {formatBytes(usage.totalBytes)}
+          {formatBytes(storageUsage.totalBytes)}
         </Text>
         <Text color={colors.textMuted} style={styles.budget}>
           {t("storage.summary.budget", { size: formatBytes(budgetBytes) })}
         </Text>
         <Text variant="caption" color={isOverLimit ? colors.dangerLight : colors.textMuted}>
-          {t("storage.summary.itemCount", { count: usage.itemCount, countLimit })}
+          {t("storage.summary.itemCount", { count: storageUsage.itemCount, countLimit })}
         </Text>
       </View>
-      <StorageBar usage={usage} budgetBytes={budgetBytes} />
+      <StorageBar storageUsage={storageUsage} budgetBytes={budgetBytes} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Text } from "../common/Text";
-import { ErrorMessage } from "../settings/ErrorMessage";
+import { ErrorMessage } from "../parent/ErrorMessage";
 import { styles } from "./FormField.styles";
 
 /** Frames an input, with its `label` above and its `error` text, if any, below. */

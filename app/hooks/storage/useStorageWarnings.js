@@ -3,7 +3,7 @@ import { selectStorageUsage } from "../../stores/parentMediaSelectors";
 import { listStorageWarnings } from "../../utils/storageUsage";
 
 export function useStorageWarnings() {
-  const usage = useMediaStore(selectStorageUsage);
+  const storageUsage = useMediaStore(selectStorageUsage);
   const settings = useSettingsStore((state) => state.settings);
-  return listStorageWarnings(usage, settings);
+  return listStorageWarnings(storageUsage, settings);
 }

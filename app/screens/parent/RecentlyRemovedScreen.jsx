@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../components/common/Text";
+import { RecentlyRemovedToolbar } from "../../components/manageMedia/RecentlyRemovedToolbar";
 import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
 import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { EraseSheet } from "../../components/storage/EraseSheet";
-import { RecentlyRemovedToolbar } from "../../components/storage/RecentlyRemovedToolbar";
 import { useMediaStore } from "../../context/AppContext";
 import { useSelection } from "../../hooks/manageMedia/useSelection";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { useIsAppActive } from "../appState";
+import { useIsNativeAppActive } from "../appState";
 
 const STARTUP_TIMEOUT_MS = 10_000;
 
@@ -8,9 +8,9 @@ const STARTUP_TIMEOUT_MS = 10_000;
  * Time spent in the background or behind a permission prompt does not count.
  */
 export function useStartupTimeout({ hasStartupEnded, onError }) {
-  const isWaiting = useIsAppActive() && !hasStartupEnded;
+  const isWaiting = useIsNativeAppActive() && !hasStartupEnded;
   const reportTimeout = useEffectEvent(() => {
-    onError(new Error(`CameraPreview: not ready within ${STARTUP_TIMEOUT_MS} ms`));
+    onError(new Error(`DeviceCamera: not ready within ${STARTUP_TIMEOUT_MS} ms`));
   });
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import {
   setPlatform,
 } from "../../../test/fakes/native/environment";
 import { useAudioSessionLock } from "../audioSession";
-import { CameraPreview } from "./CameraPreview";
+import { DeviceCamera } from "./DeviceCamera";
 import { rotatePhoto, rotateVideo } from "./rotateCapture";
 
 jest.mock("expo-camera", () => ({ CameraView: "CameraView" }));
@@ -41,7 +41,7 @@ afterEach(() => jest.useRealTimers());
 
 function createPreview(props) {
   const defaults = { facing: "back", mode: "photo", zoomFactor: 1, isMuted: false };
-  return <CameraPreview ref={ref} onReady={onReady} onError={onError} {...defaults} {...props} />;
+  return <DeviceCamera ref={ref} onReady={onReady} onError={onError} {...defaults} {...props} />;
 }
 
 async function renderPreview(props) {
@@ -53,7 +53,7 @@ function getCameraProps() {
   return screen.root.findByType("CameraView").props;
 }
 
-describe.each(PLATFORMS)("CameraPreview on %s", (platform) => {
+describe.each(PLATFORMS)("DeviceCamera on %s", (platform) => {
   beforeEach(() => setPlatform(platform));
 
   test("configures the camera for photos", async () => {
@@ -126,7 +126,7 @@ describe.each(PLATFORMS)("CameraPreview on %s", (platform) => {
   });
 });
 
-describe("CameraPreview start-up", () => {
+describe("DeviceCamera start-up", () => {
   beforeEach(() => renderPreview());
 
   test("calls onReady, and does not time out afterwards", () => {
@@ -141,13 +141,13 @@ describe("CameraPreview start-up", () => {
     act(() => getCameraProps().onMountError({ message: "In use" }));
     jest.advanceTimersByTime(10_000);
 
-    expect(onError.mock.calls).toEqual([[new Error("CameraPreview: In use")]]);
+    expect(onError.mock.calls).toEqual([[new Error("DeviceCamera: In use")]]);
   });
 
   test("calls onError after 10 s without an event", () => {
     jest.advanceTimersByTime(10_000);
 
-    expect(onError.mock.calls).toEqual([[new Error("CameraPreview: not ready within 10000 ms")]]);
+    expect(onError.mock.calls).toEqual([[new Error("DeviceCamera: not ready within 10000 ms")]]);
   });
 
   test("does not time out in the background", () => {
@@ -158,7 +158,7 @@ describe("CameraPreview start-up", () => {
   });
 });
 
-describe("CameraPreview rotation correction", () => {
+describe("DeviceCamera rotation correction", () => {
   async function capture(mode, orientation) {
     if (mode === "photo") await ref.current.takePhoto(orientation);
     else await ref.current.recordVideo({ ...orientation, maxDurationSec: 60 });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSelectedCount } from "../../hooks/manageMedia/useSelection";
-import { Toolbar, ToolbarButton } from "../manageMedia/Toolbar";
 import { Button } from "../parent/Button";
 import { styles } from "./RecentlyRemovedToolbar.styles";
+import { Toolbar, ToolbarButton } from "./Toolbar";
 
 export function RecentlyRemovedToolbar({ selection, isRestoring, onRestore, onPreview, onErase }) {
   const { t } = useTranslation();

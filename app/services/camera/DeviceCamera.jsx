@@ -3,8 +3,8 @@ import { useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { getPreviewSize } from "../../utils/previewSize";
 import { useAudioSessionLock } from "../audioSession";
-import { styles } from "./CameraPreview.styles";
 import { capturePhoto, startRecording } from "./capture";
+import { styles } from "./DeviceCamera.styles";
 import { rotatePhoto, rotateVideo } from "./rotateCapture";
 import { useNormalizedZoom } from "./useNormalizedZoom";
 import { useRotationCorrection } from "./useRotationCorrection";
@@ -13,7 +13,7 @@ import { useStartupTimeout } from "./useStartupTimeout";
 // At 720p this gives about 31 MB a minute.
 const VIDEO_BITS_PER_SEC = 4_000_000;
 
-export function CameraPreview({ ref, facing, mode, zoomFactor, isMuted, onReady, onError }) {
+export function DeviceCamera({ ref, facing, mode, zoomFactor, isMuted, onReady, onError }) {
   const cameraViewRef = useRef(null);
   const recordingRef = useRef(null);
   const [containerSize, setContainerSize] = useState(null);
@@ -56,7 +56,7 @@ export function CameraPreview({ ref, facing, mode, zoomFactor, isMuted, onReady,
 
   function handleMountError({ message }) {
     setHasStartupEnded(true);
-    onError(new Error(`CameraPreview: ${message}`));
+    onError(new Error(`DeviceCamera: ${message}`));
   }
 
   return (

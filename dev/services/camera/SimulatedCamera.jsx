@@ -21,7 +21,7 @@ function getVideoZoomFactor(elapsedSec) {
   return 1.08 - 0.08 * Math.cos(elapsedSec);
 }
 
-export function CameraPreview({ ref, facing, zoomFactor, onReady, onError }) {
+export function SimulatedCamera({ ref, facing, zoomFactor, onReady, onError }) {
   const image = useSceneImage(facing);
   const rotation = useScenario((scenario) => scenario.rotation);
   const windowSize = useWindowDimensions();
@@ -55,7 +55,7 @@ export function CameraPreview({ ref, facing, zoomFactor, onReady, onError }) {
 
   // An unlocked capture is upright. A locked one stays portrait, so its scene is rotated.
   function createCaptureTarget(portraitSize, { deviceRotation, isPortraitLocked }) {
-    if (!isReady) throw new Error("CameraPreview: capture requested before onReady");
+    if (!isReady) throw new Error("SimulatedCamera: capture requested before onReady");
     const frameRotation = interfaceRotation + (isPortraitLocked ? 0 : deviceRotation);
     const canvas = createCanvas(rotateSize(portraitSize, frameRotation));
     const drawFrame = (elapsedSec) =>
