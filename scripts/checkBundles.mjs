@@ -1,16 +1,13 @@
-// Fails if a phone bundle from `npm run build:bundles` is too large or has development files.
-import { readFileSync, statSync } from "node:fs";
-import { join } from "node:path";
+// Fails if a phone bundle from `npm run build:bundles` is too large, has development files, or has
+// a package that the Licences screen omits.
+import { readFileSync } from "node:fs";
 import prettyBytes from "pretty-bytes";
+import { findSourcePackages, readPhoneBundles } from "./phoneBundles.mjs";
 
-const OUTPUT_DIRECTORY = "dist";
 const MAX_BYTECODE_BYTES = 6_000_000;
 const MAX_ASSET_BYTES = 5_000_000;
 const ENTRY_SOURCE = "/index.js";
 const DEVELOPMENT_SOURCE = /^\/(dev|test)\//;
-
-const readJson = (path) => JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, path), "utf8"));
-const getFileBytes = (path) => statSync(join(OUTPUT_DIRECTORY, path)).size;
 
 function reportFailure(message) {
   console.error(message);
@@ -25,10 +22,7 @@ function checkSize(label, bytes, maxBytes) {
   }
 }
 
-/**
- * `sources` has the path, from the project root, of every script and asset in the bundle. It omits
- * JSON modules, which only ESLint's import/no-restricted-paths covers.
- */
+/** JSON modules are not among `sources`; ESLint's import/no-restricted-paths covers them. */
 function checkSources(platform, sources) {
   // With another path format, DEVELOPMENT_SOURCE would match nothing and the check would pass.
   if (!sources.includes(ENTRY_SOURCE)) {
@@ -39,13 +33,19 @@ function checkSources(platform, sources) {
   }
 }
 
-const { fileMetadata } = readJson("metadata.json");
+function checkLicences(platform, sources) {
+  const { software } = JSON.parse(readFileSync("assets/licences.json", "utf8"));
+  const listedNames = software.flatMap((licence) => licence.names);
+  for (const name of findSourcePackages(sources).keys()) {
+    if (!listedNames.includes(name)) {
+      reportFailure(`${platform} bundle: no licence for ${name}; run "npm run assets:licences"`);
+    }
+  }
+}
 
-for (const platform of ["android", "ios"]) {
-  const { bundle, assets } = fileMetadata[platform];
-  const assetBytes = assets.reduce((total, asset) => total + getFileBytes(asset.path), 0);
-
-  checkSize(`${platform} bytecode`, getFileBytes(bundle), MAX_BYTECODE_BYTES);
+for (const { platform, bytecodeBytes, assetBytes, sources } of readPhoneBundles()) {
+  checkSize(`${platform} bytecode`, bytecodeBytes, MAX_BYTECODE_BYTES);
   checkSize(`${platform} assets`, assetBytes, MAX_ASSET_BYTES);
-  checkSources(platform, readJson(`${bundle}.map`).sources);
+  checkSources(platform, sources);
+  checkLicences(platform, sources);
 }

@@ -1,11 +1,21 @@
-// Writes assets/licences.json, which the Licences screen shows. Run after a change of dependencies.
+// Writes assets/licences.json, which the Licences screen shows. Run `npm run build:bundles` first.
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { format, resolveConfig } from "prettier";
+import { findSourcePackages, readPhoneBundles } from "./phoneBundles.mjs";
 
 const OUTPUT_PATH = "assets/licences.json";
 
+const META_COPYRIGHT = "Meta Platforms, Inc. and affiliates.";
+
 // These packages are published without their licence file.
-const MIT_COPYRIGHT_BY_PACKAGE = { "@react-native-community/slider": "2019 callstack" };
+const MIT_COPYRIGHT_BY_PACKAGE = {
+  "@react-native-community/slider": "2019 callstack",
+  "@react-native/assets-registry": META_COPYRIGHT,
+  "@react-native/js-polyfills": META_COPYRIGHT,
+  "@react-native/normalize-colors": META_COPYRIGHT,
+  "@react-native/virtualized-lists": META_COPYRIGHT,
+  "metro-runtime": META_COPYRIGHT,
+};
 
 const readText = (filePath) => readFileSync(filePath, "utf8");
 
@@ -16,8 +26,7 @@ function createMitText(copyright) {
   );
 }
 
-function readPackageLicence(name) {
-  const directory = `node_modules/${name}`;
+function readPackageLicence({ name, directory }) {
   const spdxId = JSON.parse(readText(`${directory}/package.json`)).license;
   if (name in MIT_COPYRIGHT_BY_PACKAGE) {
     return { name, spdxId, text: createMitText(MIT_COPYRIGHT_BY_PACKAGE[name]) };
@@ -26,6 +35,18 @@ function readPackageLicence(name) {
   const fileName = readdirSync(directory).find((candidate) => /^licen[cs]e/i.test(candidate));
   if (!fileName) throw new Error(`readPackageLicence: no licence file in ${directory}`);
   return { name, spdxId, text: readText(`${directory}/${fileName}`) };
+}
+
+/** Returns the bundled packages, and the dependencies that have only native code. */
+function listShippedPackages() {
+  const directoriesByName = findSourcePackages(
+    readPhoneBundles().flatMap(({ sources }) => sources),
+  );
+  for (const name of Object.keys(JSON.parse(readText("package.json")).dependencies)) {
+    directoriesByName.set(name, `node_modules/${name}`);
+  }
+  const names = [...directoriesByName.keys()].sort();
+  return names.map((name) => ({ name, directory: directoriesByName.get(name) }));
 }
 
 /** Joins the lines of each paragraph, so that the text wraps to the width of a phone. */
@@ -56,7 +77,7 @@ const artworkLicences = [
 ];
 
 const softwareLicences = [
-  ...Object.keys(JSON.parse(readText("package.json")).dependencies).map(readPackageLicence),
+  ...listShippedPackages().map(readPackageLicence),
   // @shopify/react-native-skia links Skia, whose licence only its WebAssembly build includes.
   {
     name: "Skia",
