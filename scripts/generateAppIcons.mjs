@@ -27,12 +27,15 @@ const transparentSquare = {
   create: { width: ICON_SIZE_PX, height: ICON_SIZE_PX, channels: 4, background: "#00000000" },
 };
 const mascot = await renderSvg("mascot", MASCOT_SIZE_PX);
+const paddedMascot = await centerImage(transparentSquare, mascot).png().toBuffer();
 const adaptiveMascot = await renderSvg("mascot", ADAPTIVE_MASCOT_SIZE_PX);
 const monochromeMascot = await renderSvg("mascotMonochrome", ADAPTIVE_MASCOT_SIZE_PX);
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 // The App Store rejects an icon that has an alpha channel.
 await writeIcon("icon", centerImage(sky, mascot).removeAlpha());
+// iOS colours a tinted icon by its brightness.
+await writeIcon("icon-tinted", sharp(paddedMascot).flatten().greyscale());
 await writeIcon("adaptive-icon", centerImage(sky, adaptiveMascot));
 await writeIcon("adaptive-icon-monochrome", centerImage(transparentSquare, monochromeMascot));
-await writeIcon("splash-icon", centerImage(transparentSquare, mascot));
+await writeIcon("splash-icon", sharp(paddedMascot));
