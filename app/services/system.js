@@ -2,10 +2,10 @@ import Constants from "expo-constants";
 import * as SplashScreen from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { AccessibilityInfo, BackHandler, Linking, Platform } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 import { colors } from "../theme";
 import { logError } from "../utils/logError";
 import { getAppState, subscribeToAppState } from "./appState";
+import { DeviceSafeAreaProvider } from "./DeviceSafeAreaProvider";
 
 function subscribeToBackPress(listener) {
   const subscription = BackHandler.addEventListener("hardwareBackPress", listener);
@@ -21,7 +21,7 @@ export function createSystemService({ supportEmail }) {
     platform: Platform.OS,
     appVersion: Constants.expoConfig.version,
     supportEmail: supportEmail || null,
-    SafeAreaProvider,
+    SafeAreaProvider: DeviceSafeAreaProvider,
     getAppState,
     subscribeToAppState,
     subscribeToBackPress,
