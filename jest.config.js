@@ -1,16 +1,23 @@
 const { availableParallelism } = require("node:os");
 
-const TRANSFORMED_PACKAGES = [
+// These need Expo's Babel preset: for Flow, for the constants that it inlines, or for worklets.
+const BABEL_PACKAGES = [
   "@expo",
   "@react-native",
+  "expo",
+  "react-native/",
+  "react-native-zoom-toolkit",
+];
+
+// These need only JSX, TypeScript or ES modules compiled, which SWC does many times faster.
+const SWC_PACKAGES = [
   "@react-navigation",
   "@shopify",
-  "expo",
   "p-limit",
   "p-timeout",
   "pretty-bytes",
   "react-error-boundary",
-  "react-native",
+  "react-native-",
   "standard-navigation",
   "yocto-queue",
 ];
@@ -34,22 +41,22 @@ const SWC_OPTIONS = {
   },
 };
 
+/** Matches the scripts of each package whose name starts with one of `prefixes`. */
+function createPackagePattern(prefixes) {
+  return `/node_modules/(${prefixes.join("|")}).*\\.[jt]sx?$`;
+}
+
 const sharedConfig = {
   // Reading a global is slow in Jest's sandbox, and the pixel tests call Math for each byte.
   sandboxInjectedGlobals: ["Math"],
   transform: {
-    // React Native is written in Flow, and Expo's packages need constants that its preset inlines.
-    "/node_modules/(@?react-native/|@react-native-|@?expo).+\\.[jt]sx?$": [
-      "babel-jest",
-      { caller: METRO_CALLER },
-    ],
-    // SWC compiles the other packages many times faster.
-    "/node_modules/.+\\.[jt]sx?$": ["@swc/jest", SWC_OPTIONS],
+    [createPackagePattern(BABEL_PACKAGES)]: ["babel-jest", { caller: METRO_CALLER }],
+    [createPackagePattern(SWC_PACKAGES)]: ["@swc/jest", SWC_OPTIONS],
     // The app is compiled as for a phone, with its worklets and the React Compiler.
     "\\.[jt]sx?$": ["babel-jest", { caller: { ...METRO_CALLER, supportsReactCompiler: true } }],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+    `/node_modules/(?!(${[...BABEL_PACKAGES, ...SWC_PACKAGES].join("|")}))`,
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
