@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { getMediaPath, getThumbnailPath } from "../../app/storage/mediaFiles";
 import { SAMPLE_PHOTOS, SAMPLE_VIDEOS } from "../photos";
+import { createSeedId } from "./createSeedId";
 
 const PHOTOS = Object.values(SAMPLE_PHOTOS);
 const MIN_ITEMS_PER_DAY = 6;
@@ -10,12 +11,6 @@ const STAR_INTERVAL = 4;
 const SAVED_INTERVAL = 8;
 const THUMBNAIL_BYTES = 30_000;
 const VIDEO_BYTES_PER_SEC = 500_000;
-
-/** Returns a UUID that depends only on `index`. Its first digits spread over all shards. */
-function createSeedId(index) {
-  const hash = Math.imul(index + 1, 0x9e3779b1) >>> 0;
-  return `${hash.toString(16).padStart(8, "0")}-0000-4000-8000-${String(index).padStart(12, "0")}`;
-}
 
 /** Returns the size that a phone's capture would have: 2 to 3.2 MB for a photo. */
 function getTypicalBytes({ durationSec }, index) {

@@ -40,6 +40,7 @@ export const files = {
   },
 
   async readBytes(uri) {
+    await simulateOperation("fileReads");
     const { blob, sampleUri } = getExistingFile(uri);
     return blob ? new Uint8Array(await blob.arrayBuffer()) : fetchBytes(sampleUri);
   },

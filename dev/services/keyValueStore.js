@@ -4,6 +4,11 @@ import { simulateOperation } from "../scenario/simulateOperation";
 export const keyValueStore = {
   ...asyncStorage,
 
+  async getItem(key) {
+    await simulateOperation("recordReads");
+    return asyncStorage.getItem(key);
+  },
+
   // Only the media records are read this way, so `reads` leaves start-up and the settings alone.
   async multiGet(keys) {
     await simulateOperation("reads");

@@ -9,6 +9,7 @@ import {
   restFinger,
   rotate,
   tapControl,
+  tapControls,
   test,
 } from "./support";
 import { createPhotoMapper, getEditorPhoto, openEditor } from "./support/editor";
@@ -79,11 +80,10 @@ test("the saved file has each layer where the screen showed it", async ({ page }
   const getPoint = await createPhotoMapper(page);
   const originalGrid = await readGrid(await getEditorPhoto(page).screenshot());
 
-  for (const name of ["Ocean", "Frames", "Space", "Stickers", "Crown"])
-    await tapControl(page, name);
+  await tapControls(page, "Ocean", "Frames", "Space", "Stickers", "Crown");
   await drag(page, getPoint(0.5, 0.5), getPoint(0.4, 0.3));
   await drag(page, await getCenter(getControls(page, "Make sticker bigger")), getPoint(0.5, 0.55));
-  for (const name of ["Draw", "White"]) await tapControl(page, name);
+  await tapControls(page, "Draw", "White");
   await drag(page, getPoint(0.1, 0.6), getPoint(0.8, 0.9));
   const screenGrid = await readGrid(await getEditorPhoto(page).screenshot());
 

@@ -1,5 +1,5 @@
+import { runScreenFlow, SCREEN_FLOWS } from "../screenshots/screenFlows";
 import { SCREEN_SIZES } from "../screenshots/screenSizes";
-import { openScreenState, SCREEN_STATES } from "../screenshots/screenStates";
 import { expect, test } from "./support";
 import { findLayoutViolations } from "./support/layoutViolations";
 
@@ -9,23 +9,23 @@ const RELAYOUT_MS = 150;
 // Without the looping animations, the checks take about 40% less CPU time.
 test.use({ reducedMotion: "reduce" });
 
-for (const state of SCREEN_STATES) {
+for (const flow of SCREEN_FLOWS) {
   test(
-    `${state.name} meets the layout rules at every size`,
-    { tag: `@${state.area}` },
+    `${flow.name}: each state meets the layout rules at every size`,
+    { tag: `@${flow.area}` },
     async ({ page }) => {
-      await openScreenState(page, state);
-
-      for (const { name, viewport } of SCREEN_SIZES) {
-        await page.setViewportSize(viewport);
-        await page.waitForTimeout(RELAYOUT_MS);
-        await expect.soft
-          .poll(() => findLayoutViolations(page, state.audience), {
-            message: `layout violations at ${name}`,
-            timeout: 5000,
-          })
-          .toEqual([]);
-      }
+      await runScreenFlow(page, flow, async (stateName) => {
+        for (const { name, viewport } of SCREEN_SIZES) {
+          await page.setViewportSize(viewport);
+          await page.waitForTimeout(RELAYOUT_MS);
+          await expect.soft
+            .poll(() => findLayoutViolations(page, flow.audience), {
+              message: `layout violations of ${stateName} at ${name}`,
+              timeout: 5000,
+            })
+            .toEqual([]);
+        }
+      });
     },
   );
 }

@@ -6,6 +6,7 @@ import {
   longPress,
   openApp,
   tapControl,
+  tapControls,
   test,
 } from "./support";
 import { openParentArea } from "./support/parentArea";
@@ -35,9 +36,7 @@ test("a parent passes the gate, then saves, deletes and restores items", async (
   });
 
   await test.step("restore", async () => {
-    for (const name of ["Back", "Recently removed", "Select all", "Restore"]) {
-      await tapControl(page, name);
-    }
+    await tapControls(page, "Back", "Recently removed", "Select all", "Restore");
     await expect(page.getByText("Nothing removed recently")).toBeVisible();
     await tapControl(page, "Back");
     await tapControl(page, "Manage media");

@@ -24,6 +24,7 @@ function getVideoZoomFactor(elapsedSec) {
 export function SimulatedCamera({ ref, facing, zoomFactor, onReady, onError }) {
   const image = useSceneImage(facing);
   const rotation = useScenario((scenario) => scenario.rotation);
+  const isCrashing = useScenario((scenario) => scenario.cameraStart === "crashing");
   const windowSize = useWindowDimensions();
   const interfaceRotation = windowSize.width > windowSize.height ? 90 : 0;
   const [hasStarted, setHasStarted] = useState(false);
@@ -86,6 +87,8 @@ export function SimulatedCamera({ ref, facing, zoomFactor, onReady, onError }) {
       recordingRef.current?.stop();
     },
   }));
+
+  if (isCrashing) throw new Error("Simulated failure: cameraStart=crashing");
 
   return (
     <canvas

@@ -2,7 +2,16 @@ import { expect } from "@playwright/test";
 import { getCenter } from "./gestures";
 import { startTouches } from "./touchscreen";
 
-const CONTROL_ROLES = ["button", "tab", "switch", "radio", "checkbox", "slider", "link", "textbox"];
+export const CONTROL_ROLES = [
+  "button",
+  "tab",
+  "switch",
+  "radio",
+  "checkbox",
+  "slider",
+  "link",
+  "textbox",
+];
 
 // The app ignores a second tap within 400 ms and 48 pt. These values add a margin to each.
 const REPEATED_TAP_INTERVAL_MS = 450;
@@ -59,6 +68,11 @@ async function pressControl(page, target, waitForRelease) {
 /** Taps `target`: a control's exact accessible name, a RegExp for it, or a locator. */
 export function tapControl(page, target) {
   return pressControl(page, target);
+}
+
+/** Taps each of `targets` in order. */
+export async function tapControls(page, ...targets) {
+  for (const target of targets) await tapControl(page, target);
 }
 
 /** Holds `target` until the `result` locator is visible. */

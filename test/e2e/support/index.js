@@ -1,5 +1,5 @@
 export { expect } from "@playwright/test";
-export { getControls, longPress, tapControl } from "./controls";
+export { getControls, longPress, tapControl, tapControls } from "./controls";
 export { test } from "./fixtures";
 export { drag, getCenter, pinch, restFinger, rotate } from "./gestures";
 export {

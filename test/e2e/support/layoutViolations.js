@@ -1,15 +1,29 @@
-import { getControls } from "./controls";
+import { CONTROL_ROLES } from "./controls";
 
 const MIN_SIZES_PT = { parent: 44, compactChild: 48, child: 56 };
 const COMPACT_WIDTH_PT = 320;
 const TOLERANCE_PT = 1;
 
+// One CSS query costs a fraction of a role query for each of CONTROL_ROLES.
+const CONTROL_SELECTOR = [
+  "a[href]",
+  "button",
+  "input",
+  "textarea",
+  ...CONTROL_ROLES.map((role) => `[role=${role}]`),
+].join();
+
+// An icon's glyph is text too, but it is neither a letter nor a digit.
+const READABLE_NAME = /[\p{L}\p{N}]/u;
+
 /** Runs in the page. Scrollers and ancestors are reported by index, since elements cannot leave it. */
 function measureControls(allElements) {
-  const modal = [...document.querySelectorAll("[aria-modal=true]")].findLast(
-    (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
+  const isExposed = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest("[aria-hidden=true]");
+  const modal = [...document.querySelectorAll("[aria-modal=true]")].findLast(isExposed);
+  const elements = allElements.filter(
+    (element) => isExposed(element) && (!modal || modal.contains(element)),
   );
-  const elements = allElements.filter((element) => !modal || modal.contains(element));
   const isScrollable = (element, axis) =>
     /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
   const scrollers = [...document.querySelectorAll("div")].filter(
@@ -20,6 +34,7 @@ function measureControls(allElements) {
     const ownScrollers = scrollers.filter((scroller) => scroller.contains(element));
     return {
       name: element.ariaLabel || element.textContent,
+      tag: element.cloneNode().outerHTML,
       isParentGear: element.closest("[data-testid=parent-gear]") !== null,
       bounds: element.getBoundingClientRect().toJSON(),
       // The layout size is unaffected by a press or entrance animation.
@@ -59,12 +74,11 @@ function areOverlapping(first, second) {
 /** Describes each control that is unnamed, too small, outside the viewport or over another. */
 export async function findLayoutViolations(page, audience) {
   const viewport = page.viewportSize();
-  const controls = await getControls(page).evaluateAll(measureControls);
-  const violations = await getControls(page, /^\s*$/).evaluateAll((elements) =>
-    elements.map((element) => `${element.cloneNode().outerHTML} has no accessible name`),
-  );
+  const controls = await page.locator(CONTROL_SELECTOR).evaluateAll(measureControls);
+  const violations = [];
 
   controls.forEach((control, index) => {
+    if (!READABLE_NAME.test(control.name)) violations.push(`${control.tag} has no accessible name`);
     const minSizePt = getMinSizePt(control, audience, viewport);
     if (control.sizePt < minSizePt) {
       violations.push(`"${control.name}" is ${control.sizePt} pt, expected at least ${minSizePt}`);

@@ -27,6 +27,16 @@ const CASES = [
     expected: [expect.stringContaining("has no accessible name")],
   },
   {
+    title: "reports a control whose only text is an icon's glyph",
+    html: createButton("\uf101"),
+    expected: [expect.stringContaining("has no accessible name")],
+  },
+  {
+    title: "ignores controls that are hidden from a screen reader",
+    html: `<div aria-hidden="true">${createButton("A", { size: 10 })}</div>`,
+    expected: [],
+  },
+  {
     title: "ignores controls behind a modal",
     html: `${createButton("A")}<div aria-modal="true">${createButton("B")}</div>`,
     expected: [],

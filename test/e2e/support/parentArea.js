@@ -1,6 +1,6 @@
 import { PARENT_SESSION_MS } from "../../../app/utils/gateRules";
 import { solveProblemText } from "../../support/gateProblem";
-import { longPress, tapControl } from "./controls";
+import { longPress, tapControl, tapControls } from "./controls";
 
 /** Holds the Camera's gear until the gate opens. */
 export function openGate(page) {
@@ -8,8 +8,8 @@ export function openGate(page) {
 }
 
 /** Types `digits` on the gate's keypad, without submitting them. */
-export async function typeDigits(page, digits) {
-  for (const digit of String(digits)) await tapControl(page, digit);
+export function typeDigits(page, digits) {
+  return tapControls(page, ...String(digits));
 }
 
 export async function enterDigits(page, digits) {
@@ -30,7 +30,7 @@ async function solveGate(page) {
 export async function openParentArea(page, ...controlNames) {
   await openGate(page);
   await solveGate(page);
-  for (const controlName of controlNames) await tapControl(page, controlName);
+  await tapControls(page, ...controlNames);
 }
 
 /** Moves the page's clock to the end of the parent session, and waits for the gate. */
