@@ -5,7 +5,6 @@ import { getAngle, getCentroid, getDistance, rotatePoint } from "./points";
 
 export const MIN_STICKER_EDGE = 56;
 export const MAX_STICKER_SCALE = 1.2;
-export const HANDLE_DIAMETER = 40;
 export const HANDLE_HIT_RADIUS = 28;
 
 const SELECTION_PADDING = 4;
@@ -113,15 +112,18 @@ export function findStickerIndex(stickers, point, photoRect) {
   });
 }
 
-/** Returns the centre of the "remove" or "resize" handle: a corner of `sticker`, within the stage. */
+/**
+ * Returns the centre of the "remove" or "resize" handle: a corner of `sticker`, moved so that its
+ * whole hit area is within the stage.
+ */
 export function getHandleCenter(sticker, handleName, photoRect) {
   "worklet";
   const halfEdge = getSelectionEdge(sticker, photoRect) / 2;
   const cornerOffset = handleName === "remove" ? -halfEdge : halfEdge;
   const offset = rotatePoint({ x: cornerOffset, y: cornerOffset }, sticker.rotation);
   const center = getStickerCenter(sticker, photoRect);
-  const marginX = photoRect.x - HANDLE_DIAMETER / 2;
-  const marginY = photoRect.y - HANDLE_DIAMETER / 2;
+  const marginX = photoRect.x - HANDLE_HIT_RADIUS;
+  const marginY = photoRect.y - HANDLE_HIT_RADIUS;
   return {
     x: clamp(center.x + offset.x, -marginX, photoRect.width + marginX),
     y: clamp(center.y + offset.y, -marginY, photoRect.height + marginY),

@@ -3,7 +3,7 @@ import {
   createSticker,
   findStickerIndex,
   getHandleCenter,
-  HANDLE_DIAMETER,
+  HANDLE_HIT_RADIUS,
   MAX_STICKER_SCALE,
   MIN_STICKER_EDGE,
   transformSticker,
@@ -43,8 +43,8 @@ test("a pinch with both fingers at one point gives a finite scale", () => {
 });
 
 test.each(["remove", "resize"])("the %s handle is always wholly on the stage", (handleName) => {
-  const maxOffsetX = photoRect.x + (photoRect.width - HANDLE_DIAMETER) / 2;
-  const maxOffsetY = photoRect.y + (photoRect.height - HANDLE_DIAMETER) / 2;
+  const maxOffsetX = photoRect.x + photoRect.width / 2 - HANDLE_HIT_RADIUS;
+  const maxOffsetY = photoRect.y + photoRect.height / 2 - HANDLE_HIT_RADIUS;
   assert(
     property(pinchedSticker, (sticker) => {
       const { x, y } = getHandleCenter(sticker, handleName, photoRect);

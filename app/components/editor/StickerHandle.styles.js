@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import { colors, radii, shadows } from "../../theme";
-import { HANDLE_DIAMETER, HANDLE_HIT_RADIUS } from "../../utils/stickerGeometry";
+import { HANDLE_HIT_RADIUS } from "../../utils/stickerGeometry";
+
+const HANDLE_DIAMETER = 40;
 
 export const styles = StyleSheet.create({
   hitArea: {
