@@ -91,6 +91,16 @@ describe("starring", () => {
     expect(isHiddenFromAccessibility(pager)).toBe(true);
   });
 
+  test("returns to the photo by Keep looking while writes still fail", async () => {
+    const { keyValueStore } = await renderViewer(createMediaItems(1));
+    keyValueStore.setFailing("setItem");
+    await press("Star");
+
+    await press("Keep looking");
+
+    expect(screen.getByLabelText("Star")).not.toBeChecked();
+  });
+
   test("is retried by Try again", async () => {
     const { keyValueStore } = await renderViewer(createMediaItems(1));
     keyValueStore.setItem.mockRejectedValueOnce(new Error("Disk full"));

@@ -6,6 +6,7 @@ import { useVideoPlayback } from "../../hooks/gallery/useVideoPlayback";
 import { useViewerTransition } from "../../hooks/gallery/useViewerTransition";
 import { useBackPress } from "../../hooks/useBackPress";
 import { useMediaItem } from "../../hooks/useMediaItem";
+import { ActionButton } from "../common/ActionButton";
 import { MascotSheet } from "../common/MascotSheet";
 import { Screen } from "../common/Screen";
 import { MediaPager } from "./MediaPager";
@@ -45,7 +46,14 @@ export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCame
             title={t("gallery.starFailed")}
             action={{ icon: "refresh", label: t("common.tryAgain"), onPress: star.toggleStar }}
             onDismiss={star.dismissFailure}
-          />
+          >
+            <ActionButton
+              tone="success"
+              icon="images"
+              label={t("gallery.keepLooking")}
+              onPress={star.dismissFailure}
+            />
+          </MascotSheet>
         )
       }
     >
