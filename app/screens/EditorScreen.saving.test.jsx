@@ -125,7 +125,7 @@ describe("with low space", () => {
   });
 
   test("the work stays open behind the parent gate, and saves once there is space", async () => {
-    await pressControls("Ask a grown-up");
+    await pressControls("Make space");
     expect(screen.getByTestId("gate-problem")).toBeOnTheScreen();
 
     services.files.setFreeBytes(MIN_FREE_BYTES);
@@ -135,7 +135,7 @@ describe("with low space", () => {
   });
 
   test("the Editor says that the photo cannot open once the parent has erased it", async () => {
-    await pressControls("Ask a grown-up");
+    await pressControls("Make space");
     await solveGate();
     await pressControls("Back", "Manage media", "Select all", "Delete", /^Erase now/, /^Erase \d/);
 
@@ -230,7 +230,7 @@ describe("the draft", () => {
   test("is stored when the parent gate covers the Editor", async () => {
     const { files, keyValueStore } = await renderEditor({ items: [item] });
     files.setFreeBytes(0);
-    await pressControls("Sunny", "Save", "Ask a grown-up");
+    await pressControls("Sunny", "Save", "Make space");
 
     expect(keyValueStore.getJson(draftKey).recipe).toEqual(SUNNY_RECIPE);
   });

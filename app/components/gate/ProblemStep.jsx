@@ -18,7 +18,12 @@ export function ProblemStep({ purpose, wasRejected, onSubmit, onClose }) {
   const { operation, left, right } = useGateStore((state) => state.problem);
   const status = useAttemptStatus(wasRejected);
   const question = t(`gate.question.${operation}`, { left, right });
-  const numberStyle = !isNarrow && styles.largeNumber;
+  // The numbers already exceed the largest body text. Scaled, they would push Enter off the screen.
+  const numberProps = {
+    variant: "display",
+    allowFontScaling: false,
+    style: !isNarrow && styles.largeNumber,
+  };
   useAnnouncement(`${status.text}. ${question}`);
 
   return (
@@ -31,7 +36,7 @@ export function ProblemStep({ purpose, wasRejected, onSubmit, onClose }) {
       status={status}
       renderEntry={({ digits, color }) => (
         <View style={styles.equation}>
-          <Text testID="gate-problem" aria-label={question} variant="display" style={numberStyle}>
+          <Text testID="gate-problem" aria-label={question} {...numberProps}>
             {`${left} ${OPERATOR_SYMBOLS[operation]} ${right} =`}
           </Text>
           <View
@@ -39,7 +44,7 @@ export function ProblemStep({ purpose, wasRejected, onSubmit, onClose }) {
             aria-label={digits ? t("gate.answer", { digits }) : t("gate.answerEmpty")}
             style={[styles.answer, { borderColor: color }]}
           >
-            <Text variant="display" color={color} style={numberStyle}>
+            <Text color={color} {...numberProps}>
               {digits}
             </Text>
           </View>

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { openParentArea } from "../../../test/support/parentArea";
 import { press, renderApp } from "../../../test/support/renderApp";
 
-const ERROR_TITLE = "Your change was not saved";
+const ERROR_TITLE = "Change not saved";
 
 describe("a failed write of the settings", () => {
   let services;
