@@ -7,14 +7,15 @@ const MAX_EDGE_PX = 3000;
 
 /**
  * Resolves with the JPEG bytes of the photo at `sourceUri` with `recipe` applied. The result is
- * upright, because Skia's decoder applies the EXIF orientation.
+ * upright, because Skia's decoder applies the EXIF orientation. The optional `stickerLoader` is an
+ * image loader that has decoded the stickers already; its images are not disposed.
  */
-export function renderEditedPhoto({ files, sourceUri, recipe }) {
+export function renderEditedPhoto({ files, sourceUri, recipe, stickerLoader }) {
   return runWithImageLoader(files, async (imageLoader) => {
     const sourceBytes = await files.readBytes(sourceUri);
     const [photo, stickerImages] = await Promise.all([
       imageLoader.decodePhoto(sourceUri, sourceBytes),
-      imageLoader.loadStickerImages(listRecipeStickerIds(recipe)),
+      (stickerLoader ?? imageLoader).loadStickerImages(listRecipeStickerIds(recipe)),
     ]);
     const size = getCappedSize(photo, MAX_EDGE_PX);
     const jpegBytes = await renderJpegBytes(size, (canvas) =>

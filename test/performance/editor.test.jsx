@@ -110,6 +110,17 @@ test("the full-size photo is read once, at Save", async () => {
   expect(countFullSizeReads()).toBe(1);
 });
 
+test("Save reuses the sticker images of the screen", async () => {
+  const { files } = await renderEditor();
+  await pressControls("Frames", "Space", "Stickers", "Crown");
+  files.readAssetBytes.mockClear();
+
+  await saveEdit();
+
+  expect(files.writeTemporaryFile).toHaveBeenCalledTimes(1);
+  expect(files.readAssetBytes).not.toHaveBeenCalled();
+});
+
 test("every decoded image is disposed after the Editor closes", async () => {
   const decodeImage = jest.spyOn(Skia.Image, "MakeImageFromEncoded");
   await renderEditor();

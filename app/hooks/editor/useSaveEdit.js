@@ -9,14 +9,15 @@ import { useSaveRenderedPhoto } from "../useSaveRenderedPhoto";
  * Saves `recipe` as a new item. `status` is "idle", "saving", "lowSpace", "failed" or "saved"; with
  * "saved" comes the `savedItem`.
  */
-export function useSaveEdit({ sourceId, sourceUri, baseRecipe }, recipe) {
+export function useSaveEdit({ sourceId, sourceUri, baseRecipe, imageLoader }, recipe) {
   const { files } = useServices();
   const countEvent = useUsageStore((state) => state.countEvent);
   const saveRenderedPhoto = useSaveRenderedPhoto();
   const [result, setResult] = useState({ status: "idle" });
 
   const saveEdit = useEffectEvent(async () => {
-    const renderBytes = () => renderEditedPhoto({ files, sourceUri, recipe });
+    const renderBytes = () =>
+      renderEditedPhoto({ files, sourceUri, recipe, stickerLoader: imageLoader });
     const savedItem = await saveRenderedPhoto(renderBytes, { sourceId, recipe });
     if (!savedItem) return { status: "lowSpace" };
 
