@@ -21,6 +21,12 @@ test.describe("the Viewer", () => {
     await expect(page.getByLabel("Photo 2 of 2")).toBeVisible();
   });
 
+  test("pages on a tap on the next item's thumbnail", async ({ page }) => {
+    await tapControl(page, "Next");
+
+    await expect(page.getByLabel("Photo 2 of 2")).toBeVisible();
+  });
+
   test("zooms on a double tap", async ({ page }) => {
     await page.mouse.dblclick(SCREEN_CENTER.x, SCREEN_CENTER.y);
 

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
@@ -13,16 +13,19 @@ const PAGE_TIMING = { duration: durations.normal };
 
 /**
  * Full-screen pages with swipe, pinch and double tap. Only the page at `index` gets the `player` of
- * useVideoPlayback. The gesture layer covers the pages, so controls go beside this component.
+ * useVideoPlayback. The gesture layer covers the pages, so controls go beside this component,
+ * and call `ref.current.turnPage("previous" | "next")`.
  */
-export function MediaPager({ itemIds, index, player, onIndexChange }) {
+export function MediaPager({ ref, itemIds, index, player, onIndexChange }) {
   const { t } = useTranslation();
   const galleryRef = useRef(null);
   const { kind } = useMediaItem(itemIds[index]);
 
-  function handleAccessibilityAction({ nativeEvent }) {
-    galleryRef.current.setIndex(nativeEvent.actionName === "next" ? index + 1 : index - 1);
+  function turnPage(direction) {
+    galleryRef.current.setIndex(direction === "next" ? index + 1 : index - 1);
   }
+
+  useImperativeHandle(ref, () => ({ turnPage }));
 
   return (
     <View
@@ -33,7 +36,7 @@ export function MediaPager({ itemIds, index, player, onIndexChange }) {
         { name: "next", label: t("gallery.next") },
         { name: "previous", label: t("gallery.previous") },
       ]}
-      onAccessibilityAction={handleAccessibilityAction}
+      onAccessibilityAction={({ nativeEvent }) => turnPage(nativeEvent.actionName)}
       style={styles.pager}
     >
       <Gallery

@@ -42,7 +42,7 @@ export function StarButton({ isStarred, onPress }) {
       aria-checked={isStarred}
       icon={isStarred ? undefined : "star-outline"}
       tone={isStarred ? "active" : "overlay"}
-      size={88}
+      size={80}
       onPress={onPress}
     >
       {isStarred && (hasBeenUnstarred ? <AnimatedStar /> : STAR)}

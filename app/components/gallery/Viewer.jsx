@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStarToggle } from "../../hooks/gallery/useStarToggle";
 import { useVideoPlayback } from "../../hooks/gallery/useVideoPlayback";
@@ -16,6 +16,7 @@ import { ViewerStage } from "./ViewerStage";
 
 export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCamera, onEdit }) {
   const { t } = useTranslation();
+  const pagerRef = useRef(null);
   const [index, setIndex] = useState(() => itemIds.indexOf(initialItemId));
   const item = useMediaItem(itemIds[index]);
   const playback = useVideoPlayback(item.id);
@@ -33,6 +34,7 @@ export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCame
           transition={transition}
         >
           <MediaPager
+            ref={pagerRef}
             itemIds={itemIds}
             index={index}
             player={playback.player}
@@ -59,12 +61,15 @@ export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCame
     >
       <ViewerControls
         item={item}
+        previousItemId={itemIds[index - 1]}
+        nextItemId={itemIds[index + 1]}
         playback={playback}
         fadeStyle={transition.fadeStyle}
         onBack={transition.closeViewer}
         onOpenCamera={onOpenCamera}
         onToggleStar={star.toggleStar}
         onEdit={() => onEdit(item)}
+        onTurnPage={(direction) => pagerRef.current.turnPage(direction)}
       />
     </Screen>
   );

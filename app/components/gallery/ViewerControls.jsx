@@ -4,18 +4,22 @@ import Animated from "react-native-reanimated";
 import { ActionButton } from "../common/ActionButton";
 import { IconButton } from "../common/IconButton";
 import { ProgressBar } from "../common/ProgressBar";
+import { AdjacentItemButton } from "./AdjacentItemButton";
 import { DayHeading } from "./DayHeading";
 import { StarButton } from "./StarButton";
 import { styles } from "./ViewerControls.styles";
 
 export function ViewerControls({
   item,
+  previousItemId,
+  nextItemId,
   playback,
   fadeStyle,
   onBack,
   onOpenCamera,
   onToggleStar,
   onEdit,
+  onTurnPage,
 }) {
   const { t } = useTranslation();
   const isVideo = item.kind === "video";
@@ -42,6 +46,11 @@ export function ViewerControls({
           </View>
         )}
         <View style={styles.actions}>
+          <AdjacentItemButton
+            direction="previous"
+            itemId={previousItemId}
+            onPress={() => onTurnPage("previous")}
+          />
           <StarButton key={item.id} isStarred={item.starred} onPress={onToggleStar} />
           {isVideo ? (
             <ActionButton
@@ -60,6 +69,11 @@ export function ViewerControls({
               onPress={onEdit}
             />
           )}
+          <AdjacentItemButton
+            direction="next"
+            itemId={nextItemId}
+            onPress={() => onTurnPage("next")}
+          />
         </View>
       </Animated.View>
     </>

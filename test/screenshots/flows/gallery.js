@@ -42,7 +42,7 @@ export const flows = [
       await tapControl(page, "All");
       await inspectState("all");
 
-      await openTile(page, 0);
+      await openTile(page, 3);
       await inspectState("viewer-photo");
 
       await updateScenario(page, { writes: "failing" });
