@@ -65,7 +65,9 @@ export const springs = {
 export const shadows = {
   accentGlow: `0 0 24px ${withOpacity(colors.accent, 0.4)}`,
   accentGlowSoft: `0 0 14px ${withOpacity(colors.accent, 0.3)}`,
+  accentGlowStrong: `0 0 32px 4px ${withOpacity(colors.accent, 0.6)}`,
   dangerGlow: `0 0 24px ${withOpacity(colors.danger, 0.5)}`,
+  dangerGlowStrong: `0 0 32px 4px ${withOpacity(colors.danger, 0.6)}`,
   raised: `0 6px 18px ${withOpacity(colors.black, 0.35)}`,
 };
 
@@ -79,6 +81,7 @@ export const fonts = {
 export const typography = {
   display: { fontFamily: fonts.display, fontSize: 36 },
   title: { fontFamily: fonts.display, fontSize: 28 },
+  action: { fontFamily: fonts.display, fontSize: 25 },
   heading: { fontFamily: fonts.display, fontSize: 22 },
   subheading: { fontFamily: fonts.display, fontSize: 18 },
   label: { fontFamily: fonts.display, fontSize: 15 },
@@ -87,4 +90,5 @@ export const typography = {
   button: { fontFamily: fonts.bodyStrong, fontSize: 15 },
   caption: { fontFamily: fonts.body, fontSize: 13 },
   captionStrong: { fontFamily: fonts.bodyStrong, fontSize: 13 },
+  toolbar: { fontFamily: fonts.bodyStrong, fontSize: 11 },
 };

@@ -22,7 +22,12 @@ async function renderThumbnailBitmap(effect) {
   const files = createFakeFiles();
   const dataUri = await runWithImageLoader(files, async (imageLoader) => {
     const photo = await imageLoader.loadPhoto(await addPhotoWithDisc(files));
-    return renderTrayThumbnail({ imageLoader, photo, edgePx: 100, ...effect });
+    return renderTrayThumbnail({
+      imageLoader,
+      photo,
+      size: { width: 100, height: 100 },
+      ...effect,
+    });
   });
   return decodeBitmap(Buffer.from(dataUri.replace("data:image/jpeg;base64,", ""), "base64"));
 }
@@ -40,7 +45,7 @@ describe("renderTrayThumbnail", () => {
     expect(getColorName(bitmap, 0.1, 0.1)).not.toBe("black");
   });
 
-  test("fits frameId to the square", async () => {
+  test("fits frameId to the size", async () => {
     const bitmap = await renderThumbnailBitmap({ frameId: "instant" });
 
     expect(getColorName(bitmap, 0.02, 0.4)).toBe("white");

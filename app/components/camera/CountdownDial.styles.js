@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, shadows } from "../../theme";
+import { colors, radii, shadows, spacing, withOpacity } from "../../theme";
 
 export const DIAL_SIZE = 220;
 
@@ -14,5 +14,11 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.overlay,
     boxShadow: shadows.accentGlow,
   },
-  number: { fontSize: 132 },
+  number: {
+    // The padding keeps the glow inside the text's bounds, which clip it.
+    paddingHorizontal: spacing.xl,
+    fontSize: 132,
+    textShadowColor: withOpacity(colors.accent, 0.7),
+    textShadowRadius: spacing.xl,
+  },
 });

@@ -11,11 +11,11 @@ import { UprightIcon } from "./UprightIcon";
 
 const ACCENT_FACE = {
   gradient: [colors.accentLight, colors.accent],
-  boxShadow: shadows.accentGlow,
+  boxShadow: shadows.accentGlowStrong,
 };
 const DANGER_FACE = {
   gradient: [colors.dangerLight, colors.danger],
-  boxShadow: shadows.dangerGlow,
+  boxShadow: shadows.dangerGlowStrong,
 };
 
 const STATES = {

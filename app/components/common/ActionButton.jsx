@@ -1,3 +1,4 @@
+import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { colors, shadows } from "../../theme";
 import { styles } from "./ActionButton.styles";
 import { Icon } from "./Icon";
@@ -41,6 +42,8 @@ export function ActionButton({
   ...touchableProps
 }) {
   const { color, ...surfaceStyle } = TONES[tone];
+  const { isNarrow } = useScreenLayout();
+  const rowVariant = isNarrow ? "heading" : "action";
 
   return (
     <Touchable
@@ -49,10 +52,10 @@ export function ActionButton({
       style={[styles.button, isStacked && styles.stacked, surfaceStyle, style]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} size={isStacked ? 60 : 30} color={color} />}
+      {icon && <Icon name={icon} size={isStacked ? 60 : 34} color={color} />}
       {picture && <Picture name={picture} size={44} />}
       <Text
-        variant={isStacked ? "subheading" : "heading"}
+        variant={isStacked ? "subheading" : rowVariant}
         color={color}
         align="center"
         style={styles.label}

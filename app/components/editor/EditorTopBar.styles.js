@@ -11,8 +11,8 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  start: { flex: 1, alignItems: "flex-start" },
-  end: { flex: 1, alignItems: "flex-end" },
+  start: { flexGrow: 1, alignItems: "flex-start" },
+  end: { flexGrow: 1, alignItems: "flex-end" },
   saveButton: { paddingVertical: SAVE_BUTTON_PADDING },
   saveFace: {
     aspectRatio: 1.4,

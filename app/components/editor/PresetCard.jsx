@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 import { colors, durations } from "../../theme";
+import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { styles } from "./PresetCard.styles";
@@ -26,6 +27,11 @@ export function PresetCard({ name, thumbnailUri, size, isSelected, onPress }) {
           style={styles.thumbnail}
         />
       </View>
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark" size={18} color={colors.onAccent} />
+        </View>
+      )}
       <Text
         variant="label"
         color={isSelected ? colors.accent : colors.textMuted}

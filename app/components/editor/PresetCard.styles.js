@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { CARD_ASPECT_RATIO } from "../../hooks/editor/useEditorLayout";
 import { colors, radii, shadows, spacing } from "../../theme";
 
 const RING_WIDTH = 3;
@@ -6,7 +7,6 @@ const RING_GAP = 2;
 
 export const styles = StyleSheet.create({
   ring: {
-    aspectRatio: 1,
     padding: RING_GAP,
     borderWidth: RING_WIDTH,
     borderColor: "transparent",
@@ -14,9 +14,17 @@ export const styles = StyleSheet.create({
   },
   selectedRing: { borderColor: colors.accent, boxShadow: shadows.accentGlowSoft },
   thumbnail: {
-    flex: 1,
+    aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: radii.md - RING_WIDTH - RING_GAP,
     backgroundColor: colors.surfaceRaised,
+  },
+  checkmark: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
   },
   name: { marginTop: spacing.xs },
 });

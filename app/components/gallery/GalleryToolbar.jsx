@@ -4,6 +4,7 @@ import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { colors } from "../../theme";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
+import { Picture } from "../common/Picture";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { styles } from "./GalleryToolbar.styles";
@@ -11,14 +12,16 @@ import { styles } from "./GalleryToolbar.styles";
 const MIN_SLIDESHOW_ITEM_COUNT = 2;
 
 const TABS = [
-  { tab: "all", icon: "grid", iconColor: colors.text },
-  { tab: "stars", icon: "star", iconColor: colors.accent },
+  { tab: "all", icon: "grid" },
+  { tab: "stars", icon: "star", picture: "star" },
 ];
 
-function GalleryTab({ tab, icon, iconColor, isSelected, onSelect }) {
+function GalleryTab({ tab, icon, picture, isSelected, onSelect }) {
   const { t } = useTranslation();
   const { isNarrow } = useScreenLayout();
   const label = t(`gallery.tabs.${tab}`);
+  const color = isSelected ? colors.onAccent : colors.text;
+  const iconSize = isNarrow ? 20 : 24;
 
   return (
     <Touchable
@@ -28,15 +31,12 @@ function GalleryTab({ tab, icon, iconColor, isSelected, onSelect }) {
       style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selectedTab]}
       onPress={() => onSelect(tab)}
     >
-      <Icon
-        name={icon}
-        size={isNarrow ? 20 : 24}
-        color={isSelected ? colors.onAccent : iconColor}
-      />
-      <Text
-        variant={isNarrow ? "label" : "subheading"}
-        color={isSelected ? colors.onAccent : colors.text}
-      >
+      {picture && !isSelected ? (
+        <Picture name={picture} size={iconSize} />
+      ) : (
+        <Icon name={icon} size={iconSize} color={color} />
+      )}
+      <Text variant={isNarrow ? "label" : "subheading"} color={color}>
         {label}
       </Text>
     </Touchable>

@@ -26,7 +26,7 @@ export function SelectAllButton({ selection, ids }) {
       style={styles.selectAll}
       onPress={() => selection.getState().setSelectedIds(isAllSelected ? [] : ids)}
     >
-      <Text variant="label" color={colors.accent}>
+      <Text variant="button" maxFontSizeMultiplier={1.3} color={colors.accent}>
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useScreenLayout } from "../../hooks/useScreenLayout";
 import { colors } from "../../theme";
 import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { Button } from "../parent/Button";
 import { styles } from "./Toolbar.styles";
@@ -27,10 +28,19 @@ export function Toolbar({ mainAction, children }) {
   );
 }
 
-export function ToolbarButton({ icon, isDestructive = false, ...touchableProps }) {
+export function ToolbarButton({ icon, label, isDestructive = false, ...touchableProps }) {
+  const color = isDestructive ? colors.dangerLight : colors.text;
+
   return (
-    <Touchable style={[styles.button, isDestructive && styles.destructive]} {...touchableProps}>
-      <Icon name={icon} size={22} color={isDestructive ? colors.dangerLight : colors.text} />
+    <Touchable
+      label={label}
+      style={[styles.button, isDestructive && styles.destructive]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <Text variant="toolbar" color={color}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import { spacing } from "../../theme";
 import { useScreenLayout } from "../useScreenLayout";
 
 export const SIDE_TRAY_WIDTH = 360;
+export const CARD_ASPECT_RATIO = 0.8;
 
 const CARD_NAME_HEIGHT = 28;
 
@@ -25,6 +26,6 @@ export function useEditorLayout() {
 
   const cellSize = fitItemSize(sizes.cellSize, width);
   const cardSize = fitItemSize(sizes.cardSize, width);
-  const trayHeight = Math.max(2 * cellSize, cardSize + CARD_NAME_HEIGHT);
+  const trayHeight = Math.max(2 * cellSize, cardSize / CARD_ASPECT_RATIO + CARD_NAME_HEIGHT);
   return { ...sizes, cellSize, cardSize, trayHeight, hasSidePanel: false };
 }

@@ -4,12 +4,17 @@ import { FRAME_IDS } from "../../rendering/frameCatalog";
 import { waitForPaint } from "../../rendering/paintScheduling";
 import { renderTrayThumbnail } from "../../rendering/renderTrayThumbnail";
 import { logError } from "../../utils/logError";
+import { CARD_ASPECT_RATIO } from "./useEditorLayout";
 
-const THUMBNAIL_EDGE_PX = 232;
+const THUMBNAIL_HEIGHT_PX = 270;
+const THUMBNAIL_SIZE = {
+  width: THUMBNAIL_HEIGHT_PX * CARD_ASPECT_RATIO,
+  height: THUMBNAIL_HEIGHT_PX,
+};
 
 async function renderThumbnails({ imageLoader, photo }, recipeField, presetIds) {
   const renderEntry = async (presetId) => {
-    const options = { imageLoader, photo, [recipeField]: presetId, edgePx: THUMBNAIL_EDGE_PX };
+    const options = { imageLoader, photo, [recipeField]: presetId, size: THUMBNAIL_SIZE };
     return [presetId, await renderTrayThumbnail(options)];
   };
   return new Map(await Promise.all([null, ...presetIds].map(renderEntry)));
