@@ -5,6 +5,7 @@ import { useSettingsStore, useStores } from "../../context/AppContext";
 import { planNextCleanup } from "../../stores/cleanupPlans";
 import { sumBytes } from "../../utils/cleanup";
 import { formatBytes } from "../../utils/format";
+import { getItemIds, isUnsaved } from "../../utils/mediaItems";
 import { ParentSheet } from "../parent/ParentSheet";
 import { RemovalWarnings } from "./RemovalWarnings";
 import { ThumbnailGrid } from "./ThumbnailGrid";
@@ -19,7 +20,10 @@ export function FirstCleanupSheet({ onClose }) {
 
   function openManageMedia() {
     onClose();
-    navigation.navigate("ManageMedia");
+    navigation.navigate("ManageMedia", {
+      initialFilter: "unsaved",
+      initialIds: getItemIds(items.filter(isUnsaved)),
+    });
   }
 
   const doneAction = { label: t("common.done"), onPress: onClose };

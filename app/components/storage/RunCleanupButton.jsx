@@ -23,7 +23,8 @@ function CleanupForecast({ settings }) {
   if (nextRunAtMs === nowMs) sentences.push(t("storage.cleanup.nextRunDue"));
   else if (nextRunAtMs !== null) {
     const duration = formatDistanceStrict(nextRunAtMs, nowMs);
-    sentences.push(t("storage.cleanup.nextRun", { duration }));
+    const count = planCleanup({ items, settings, nowMs: nextRunAtMs }).length;
+    sentences.push(t("storage.cleanup.nextRun", { duration, count }));
   }
 
   return (

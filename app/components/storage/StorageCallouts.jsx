@@ -19,8 +19,9 @@ export function StorageCallouts() {
   const unseenCleanupCount = useSettingsStore((state) => state.settings.unseenCleanupCount);
   const isLoaded = useMediaStore(selectIsMediaReady);
   const removedCount = useMediaStore(selectRemovedItems).length;
-  const erasedCount = Math.max(unseenCleanupCount - removedCount, 0);
-  const unsavedStarredCount = useMediaStore(selectUnsavedStarredIds).length;
+  // Recently removed also holds what a parent deleted, so this is a lower bound.
+  const minErasedCount = Math.max(unseenCleanupCount - removedCount, 0);
+  const unsavedStarredIds = useMediaStore(selectUnsavedStarredIds);
   const burstPhotos = useMediaStore(selectBursts).flatMap((burst) => burst.photos);
 
   const createLink = (calloutName, routeName) => ({
@@ -45,18 +46,22 @@ export function StorageCallouts() {
           icon="sparkles"
           color={colors.blue}
           title={t("manageMedia.removed", { count: unseenCleanupCount })}
-          message={t("storage.callouts.cleanup.message", { count: erasedCount })}
+          message={t("storage.callouts.cleanup.message", { count: minErasedCount })}
           action={createLink("cleanup", "RecentlyRemoved")}
         />
       )}
-      {unsavedStarredCount > 0 && (
+      {unsavedStarredIds.length > 0 && (
         <Callout
           picture="glowing-star"
-          title={t("storage.callouts.starred.title", { count: unsavedStarredCount })}
+          title={t("storage.callouts.starred.title", { count: unsavedStarredIds.length })}
           message={t("storage.callouts.starred.message")}
           action={{
             label: t("storage.callouts.starred.action"),
-            onPress: () => navigation.navigate("ManageMedia", { isReviewingStarred: true }),
+            onPress: () =>
+              navigation.navigate("ManageMedia", {
+                initialFilter: "starred",
+                initialIds: unsavedStarredIds,
+              }),
           }}
         />
       )}

@@ -14,7 +14,7 @@ import { useShareItem } from "../../hooks/manageMedia/useShareItem";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
 import { useRestore } from "../../hooks/storage/useRestore";
 import { selectActiveIds, selectStarredIds } from "../../stores/mediaSelectors";
-import { selectUnsavedStarredIds, selectUnsavedIds } from "../../stores/parentMediaSelectors";
+import { selectUnsavedIds } from "../../stores/parentMediaSelectors";
 import { colors } from "../../theme";
 import { isUnsaved } from "../../utils/mediaItems";
 
@@ -24,16 +24,14 @@ const ID_SELECTORS_BY_FILTER = {
   unsaved: selectUnsavedIds,
 };
 
-/** The `isReviewingStarred` parameter opens the screen with the unsaved favourites selected. */
+/** The route's optional `initialFilter` and `initialIds` set the filter and the selection. */
 export function ManageMediaScreen({ route }) {
   const { t } = useTranslation();
-  const isReviewingStarred = route.params?.isReviewingStarred;
-  const [filter, setFilter] = useState(isReviewingStarred ? "starred" : "all");
+  const { initialFilter = "all", initialIds } = route.params ?? {};
+  const [filter, setFilter] = useState(initialFilter);
   const [itemsToDelete, setItemsToDelete] = useState(null);
   const ids = useMediaStore(ID_SELECTORS_BY_FILTER[filter]);
   const isGalleryEmpty = useMediaStore((state) => selectActiveIds(state).length === 0);
-  const unsavedStarredIds = useMediaStore(selectUnsavedStarredIds);
-  const initialIds = isReviewingStarred ? unsavedStarredIds : [];
   const { selection, getSelectedItems } = useSelection(ids, initialIds);
   const saveFlow = useSaveToPhotos(selection);
   const snackbar = useSnackbar();

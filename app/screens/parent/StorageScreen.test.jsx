@@ -93,6 +93,27 @@ describe("settings", () => {
     expect(screen.getByText(/Next run in 1 day/)).toBeOnTheScreen();
   });
 
+  test("forecasts the items that will be too old at the next run", async () => {
+    await renderStorage({
+      items: createMediaItems(3),
+      settings: { cleanupSchedule: "weekly", lastCleanupAt: getTimestampDaysAgo(0) },
+    });
+
+    await press("7 days");
+
+    expect(screen.getByText(/The next run, in 7 days, would remove 3 items/)).toBeOnTheScreen();
+  });
+
+  test("selects the items of the first run through Choose items to save", async () => {
+    const items = [createMediaItem(), createMediaItem({ createdAt: getTimestampDaysAgo(88) })];
+    await renderStorage({ items });
+    await press("Weekly");
+
+    await press("Choose items to save");
+
+    expect(screen.getByText("1 selected")).toBeOnTheScreen();
+  });
+
   test("previews the items that will be too old at the first run, and removes none", async () => {
     const services = await renderStorage({ items: [80, 85, 100].map(createAgedItem) });
 
