@@ -19,10 +19,17 @@ export function createSettingsStore({ keyValueStore }) {
 
   return createStore((set, get) => ({
     settings: DEFAULT_SETTINGS,
+    hasReadFailed: false,
     hasWriteFailed: false,
 
+    /** Never rejects. After a failure the defaults stay in effect, so no cleanup runs. */
     async loadSettings() {
-      set({ settings: applyChanges(await repository.read()) });
+      try {
+        set({ settings: applyChanges(await repository.readOrReject()), hasReadFailed: false });
+      } catch (error) {
+        logError(error);
+        set({ hasReadFailed: true });
+      }
     },
 
     /** Applies valid `changes` at once. Resolves with whether they were stored; never rejects. */

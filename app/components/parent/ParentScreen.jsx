@@ -8,7 +8,7 @@ import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { styles } from "./ParentScreen.styles";
-import { SettingsWriteError } from "./SettingsWriteError";
+import { SettingsError } from "./SettingsError";
 
 /**
  * The frame of every parent screen: a header, and `children` in a scrolling column. The root screen
@@ -50,7 +50,7 @@ export function ParentScreen({
       </View>
       {isScrollable ? (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          <SettingsWriteError style={[styles.writeError, styles.column]} />
+          <SettingsError style={[styles.writeError, styles.column]} />
           <ScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
