@@ -13,8 +13,8 @@ export function usePictureDisposal(picture) {
 
   useEffect(() => {
     return () => {
-      const lastPicture = picture.get();
-      waitForPaint().then(() => lastPicture.dispose());
+      // Read after the wait, during which the reaction can still replace and dispose a picture.
+      waitForPaint().then(() => picture.get().dispose());
     };
   }, [picture]);
 }
