@@ -7,6 +7,7 @@ export const AppContext = createContext(null);
 export const useServices = () => use(AppContext).services;
 export const useStores = () => use(AppContext).stores;
 
+export const useExportStore = (selector) => useStore(useStores().export, selector);
 export const useGateStore = (selector) => useStore(useStores().gate, selector);
 export const useHuntStore = (selector) => useStore(useStores().hunt, selector);
 export const useMediaStore = (selector) => useStore(useStores().media, selector);

@@ -42,7 +42,7 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   useMaintenance();
 
-  // Back reaches the navigator through the system service, after any sheet or screen that handles it.
+  // NavigationContainer listens only to the native BackHandler, which a stand-in `system` bypasses.
   useEffect(() => {
     return system.subscribeToBackPress(() => {
       if (!navigationRef.canGoBack()) return false;

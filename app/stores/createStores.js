@@ -1,3 +1,4 @@
+import { createExportStore } from "./exportStore";
 import { createGateStore } from "./gateStore";
 import { createHuntStore } from "./huntStore";
 import { createMediaStore } from "./mediaStore";
@@ -8,14 +9,17 @@ import { createUsageStore } from "./usageStore";
 
 export function createStores(services) {
   const settings = createSettingsStore(services);
+  const media = createMediaStore(services);
+  const usage = createUsageStore(services, settings);
 
   return {
     settings,
+    export: createExportStore(services, { media, usage }),
     gate: createGateStore(services, settings),
     hunt: createHuntStore(services),
-    media: createMediaStore(services),
+    media,
     space: createSpaceStore(services),
     turn: createTurnStore(settings),
-    usage: createUsageStore(services, settings),
+    usage,
   };
 }

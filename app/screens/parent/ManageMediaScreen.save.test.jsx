@@ -6,13 +6,12 @@ import {
   createMediaItems,
   getTimestampDaysAgo,
 } from "../../../test/support/mediaFixtures";
-import { solveGate } from "../../../test/support/parentArea";
+import { openParentArea, skipTime, solveGate } from "../../../test/support/parentArea";
 import { renderParentScreen } from "../../../test/support/parentMedia";
-import { advanceTime, press, runAndSettle } from "../../../test/support/renderApp";
+import { press, runAndSettle } from "../../../test/support/renderApp";
 import { getStoredItems } from "../../../test/support/storedItems";
+import { PARENT_SESSION_MS } from "../../utils/gateRules";
 import { isUnsaved } from "../../utils/mediaItems";
-
-const SESSION_DURATION_MS = 5 * 60_000;
 
 const createSavedItem = () => createMediaItem({ savedToLibraryAt: getTimestampDaysAgo(1) });
 
@@ -146,11 +145,21 @@ describe("Save to Photos while an export is pending", () => {
 
   test("completes behind the gate of an expired session", async () => {
     const { finishExport } = await startPendingSave();
-    jest.setSystemTime(Date.now() + SESSION_DURATION_MS);
-    await advanceTime(1000);
+    await skipTime(PARENT_SESSION_MS);
 
     await runAndSettle(finishExport);
     await solveGate();
+
+    expect(screen.getByText("3 items saved to Photos")).toBeOnTheScreen();
+  });
+
+  test("shows its result to a parent who left the parent area during it", async () => {
+    const { finishExport } = await startPendingSave();
+    await skipTime(PARENT_SESSION_MS);
+    await press("Close");
+    await runAndSettle(finishExport);
+
+    await openParentArea("Manage media");
 
     expect(screen.getByText("3 items saved to Photos")).toBeOnTheScreen();
   });

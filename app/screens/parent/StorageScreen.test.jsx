@@ -105,8 +105,7 @@ describe("settings", () => {
   });
 
   test("selects the items of the first run through Choose items to save", async () => {
-    const items = [createMediaItem(), createMediaItem({ createdAt: getTimestampDaysAgo(88) })];
-    await renderStorage({ items });
+    await renderStorage({ items: [1, 88].map(createAgedItem) });
     await press("Weekly");
 
     await press("Choose items to save");
