@@ -21,6 +21,17 @@ describe("the Viewer", () => {
     expect(screen.getByLabelText("Photo 2 of 3")).toBeOnTheScreen();
   });
 
+  test.each([
+    [0, ["Next"]],
+    [1, ["Previous", "Next"]],
+    [2, ["Previous"]],
+  ])("at index %i of three items offers %j", async (tileIndex, expectedLabels) => {
+    await renderViewer(createMediaItems(3), { tileIndex });
+
+    const buttons = screen.getAllByLabelText(/^(Previous|Next)$/);
+    expect(buttons.map((button) => button.props["aria-label"])).toEqual(expectedLabels);
+  });
+
   test("has no control that deletes or shares", async () => {
     await renderViewer(createMediaItems(1));
 
