@@ -12,3 +12,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 130 }),
 }));
+
+// The preset wraps this in jest.fn, which would record each of the scheduler's many calls.
+performance.now = Date.now;
