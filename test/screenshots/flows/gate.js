@@ -17,8 +17,8 @@ export const audience = "parent";
 export const flows = [
   {
     name: "the arithmetic gate",
+    scenario: { recordReads: "failing" },
     async run(page, inspectState) {
-      await updateScenario(page, { recordReads: "failing" });
       await longPress(page, page.getByTestId("parent-gear"), getControls(page, "Try again"));
       await inspectState("load-failed");
 
@@ -29,6 +29,8 @@ export const flows = [
 
       await tapControl(page, "Enter");
       await getControls(page, "Manage media").waitFor();
+      await inspectState("settings-load-failed");
+
       await expireSession(page);
       await inspectState("expired-session");
 
