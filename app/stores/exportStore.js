@@ -37,6 +37,7 @@ export function createExportStore(services, stores) {
   return createStore((set) => ({
     step: null,
 
+    /** Resolves with the items that were not saved. */
     async exportItems(requestedItems) {
       // The photo library orders an item without a capture date, such as an edit, by its arrival.
       const items = [...requestedItems].sort(compareOldestFirst);
@@ -46,7 +47,7 @@ export function createExportStore(services, stores) {
       const permissionStatus = await services.permissions.request("photoLibrary").catch(logError);
       if (permissionStatus !== "granted") {
         set({ step: { name: "denied" } });
-        return;
+        return items;
       }
 
       const results = [];
@@ -63,6 +64,7 @@ export function createExportStore(services, stores) {
         .map(({ item }) => item);
       if (remainingItems.length === 0) services.haptics.playSuccess();
       set({ step: { name: "finished", results, remainingItems } });
+      return remainingItems;
     },
 
     cancelExport() {

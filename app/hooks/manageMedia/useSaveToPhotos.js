@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useExportStore } from "../../context/AppContext";
 import { getItemIds, isUnsaved } from "../../utils/mediaItems";
 import { useKeepAwake } from "../useKeepAwake";
@@ -12,14 +12,10 @@ export function useSaveToPhotos(selection) {
   const [confirmStep, setConfirmStep] = useState(null);
   useKeepAwake("saveToPhotos", step?.name === "saving");
 
-  useEffect(() => {
-    if (step?.name === "finished")
-      selection.getState().setSelectedIds(getItemIds(step.remainingItems));
-  }, [selection, step]);
-
-  function saveItems(items) {
+  async function saveItems(items) {
     setConfirmStep(null);
-    exportItems(items);
+    const remainingItems = await exportItems(items);
+    selection.getState().retainIds(getItemIds(remainingItems));
   }
 
   function requestSave(items) {

@@ -163,4 +163,16 @@ describe("Save to Photos while an export is pending", () => {
 
     expect(screen.getByText("3 items saved to Photos")).toBeOnTheScreen();
   });
+
+  test("selects nothing for a parent who returns to a failed result", async () => {
+    const { finishExport, photoLibrary } = await startPendingSave();
+    photoLibrary.saveFile.mockRejectedValueOnce(new Error("saveFile: injected failure"));
+    await skipTime(PARENT_SESSION_MS);
+    await press("Close");
+    await runAndSettle(finishExport);
+
+    await openParentArea("Manage media", "Done");
+
+    expect(screen.getByLabelText("Save to Photos")).toBeDisabled();
+  });
 });
