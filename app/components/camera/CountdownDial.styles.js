@@ -1,7 +1,8 @@
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, spacing, withOpacity } from "../../theme";
+import { PixelRatio, Platform, StyleSheet } from "react-native";
+import { colors, radii, shadows, withOpacity } from "../../theme";
 
 export const DIAL_SIZE = 220;
+const GLOW_RADIUS = 24;
 
 export const styles = StyleSheet.create({
   container: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
@@ -16,9 +17,12 @@ export const styles = StyleSheet.create({
   },
   number: {
     // The padding keeps the glow inside the text's bounds, which clip it.
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: GLOW_RADIUS,
     fontSize: 132,
     textShadowColor: withOpacity(colors.accent, 0.7),
-    textShadowRadius: spacing.xl,
+    // iOS draws no shadow without an offset, and Android takes the radius in pixels.
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowRadius:
+      Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(GLOW_RADIUS) : GLOW_RADIUS,
   },
 });
