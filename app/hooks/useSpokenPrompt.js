@@ -4,7 +4,7 @@ import { useServices } from "../context/AppContext";
 import { useVoice } from "./useVoice";
 
 /**
- * Speaks `text` once when it appears on the focused screen, and stops when it goes. Null speaks
+ * Speaks `text` when it appears, or under another screen when its own regains focus. Null speaks
  * nothing. The voice is silent under a screen reader, which reads the text if `isAnnounced`.
  */
 export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
@@ -13,12 +13,16 @@ export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
   const navigation = use(NavigationContext);
   const speakText = useVoice();
 
-  const startPrompt = useEffectEvent((prompt) => {
-    if (navigation && !navigation.isFocused()) return;
-    if (isAnnounced) system.announce(prompt);
-    speakText(prompt);
-    return () => speech.stop();
+  const speakPrompt = useEffectEvent(() => {
+    if (isAnnounced) system.announce(text);
+    speakText(text);
   });
 
-  useEffect(() => (text ? startPrompt(text) : undefined), [text]);
+  useEffect(() => {
+    if (!text) return;
+    if (navigation && !navigation.isFocused())
+      return navigation.addListener("focus", () => speakPrompt());
+    speakPrompt();
+    return () => speech.stop();
+  }, [navigation, speech, text]);
 }

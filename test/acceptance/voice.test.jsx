@@ -78,6 +78,16 @@ describe("voice prompts", () => {
     expect(getSpokenTexts(services)).toEqual(["Ask a grown-up"]);
   });
 
+  test("a blocker that appeared under another screen is spoken on return", async () => {
+    const services = await renderApp();
+    await openParentArea();
+    services.files.setFreeBytes(0);
+
+    for (const name of ["Storage and cleanup", "Back", "Close"]) await press(name);
+
+    expect(getSpokenTexts(services).at(-1)).toBe("Ask a grown-up to make space");
+  });
+
   test("a prompt reaches a screen reader, even with the voice switched off", async () => {
     const { system } = await renderAppWithFreeBytes(0, { settings: { voiceEnabled: false } });
 
