@@ -1,5 +1,5 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
-import { closeViewer, getTiles, openViewer, turnPage } from "../../test/support/gallery";
+import { closeViewer, getTiles, openViewer, showAdjacentItem } from "../../test/support/gallery";
 import { createMediaItems } from "../../test/support/mediaFixtures";
 import {
   renderAppBeforeCleanup,
@@ -75,7 +75,7 @@ describe("starring", () => {
     const items = createMediaItems(3);
     const services = await renderViewer(items);
 
-    await turnPage("next");
+    await showAdjacentItem("next");
     await press("Star");
 
     expect(getStoredItems(services).filter((item) => item.starred)).toMatchObject([
@@ -165,7 +165,7 @@ describe("a video in the Viewer", () => {
     const { videos } = await renderVideos();
     await runAndSettle(videos.emitError);
 
-    await turnPage("next");
+    await showAdjacentItem("next");
 
     expect(videos.getPlayerProps().isPlaying).toBe(true);
   });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { MediaTile } from "../../app/components/common/MediaTile";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { delayNextCall } from "../support/delayNextCall";
-import { getMediaImageUris, getTiles, openViewer, turnPage } from "../support/gallery";
+import { getMediaImageUris, getTiles, openViewer, showAdjacentItem } from "../support/gallery";
 import { createMediaItems } from "../support/mediaFixtures";
 import { press, renderApp } from "../support/renderApp";
 
@@ -66,7 +66,7 @@ describe("the child's screens at 5,000 items", () => {
     await renderApp({ items: createMediaItems(ITEM_COUNT) });
 
     await openViewer({ tileIndex: 4 });
-    await turnPage("next");
+    await showAdjacentItem("next");
 
     expect(getMediaImageUris().filter(isFullSizeUri)).toHaveLength(3);
   });
@@ -75,7 +75,7 @@ describe("the child's screens at 5,000 items", () => {
     const { videos } = await renderApp({ items: createMediaItems(ITEM_COUNT, { kind: "video" }) });
 
     await openViewer({ tileIndex: 4 });
-    await turnPage("next");
+    await showAdjacentItem("next");
 
     expect(videos.getPlayerCount()).toBe(1);
   });

@@ -28,7 +28,7 @@ export async function closeViewer() {
 }
 
 /** Turns the Viewer's page. `actionName` is "next" or "previous". */
-export async function turnPage(actionName) {
+export async function showAdjacentItem(actionName) {
   const pager = screen.getByLabelText(/^(Photo|Video) \d+ of \d+$/);
   await runAndSettle(() =>
     fireEvent(pager, "accessibilityAction", { nativeEvent: { actionName } }),

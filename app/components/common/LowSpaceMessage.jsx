@@ -12,7 +12,7 @@ export function LowSpaceMessage({ onOpenScreen }) {
       pose="error"
       title={t("common.lowSpace")}
       message={t("camera.lowSpace.message")}
-      action={{ icon: "hand-left", label: t("camera.lowSpace.action"), onPress: openStorage }}
+      action={{ icon: "hand-left", label: t("common.makeSpace"), onPress: openStorage }}
     />
   );
 }

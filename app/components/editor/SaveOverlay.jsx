@@ -24,7 +24,7 @@ export function SaveOverlay({ status, onRetry, onDismiss }) {
     },
     lowSpace: {
       title: t("common.lowSpace"),
-      action: { icon: "hand-left", label: t("editor.makeSpace"), onPress: openStorageScreen },
+      action: { icon: "hand-left", label: t("common.makeSpace"), onPress: openStorageScreen },
     },
   };
   const sheetProps = sheetPropsByStatus[status];

@@ -14,18 +14,18 @@ const PAGE_TIMING = { duration: durations.normal };
 /**
  * Full-screen pages with swipe, pinch and double tap. Only the page at `index` gets the `player` of
  * useVideoPlayback. The gesture layer covers the pages, so controls go beside this component,
- * and call `ref.current.turnPage("previous" | "next")`.
+ * and call `ref.current.showAdjacentItem("previous" | "next")`.
  */
 export function MediaPager({ ref, itemIds, index, player, onIndexChange }) {
   const { t } = useTranslation();
   const galleryRef = useRef(null);
   const { kind } = useMediaItem(itemIds[index]);
 
-  function turnPage(direction) {
+  function showAdjacentItem(direction) {
     galleryRef.current.setIndex(direction === "next" ? index + 1 : index - 1);
   }
 
-  useImperativeHandle(ref, () => ({ turnPage }));
+  useImperativeHandle(ref, () => ({ showAdjacentItem }));
 
   return (
     <View
@@ -36,7 +36,7 @@ export function MediaPager({ ref, itemIds, index, player, onIndexChange }) {
         { name: "next", label: t("gallery.next") },
         { name: "previous", label: t("gallery.previous") },
       ]}
-      onAccessibilityAction={({ nativeEvent }) => turnPage(nativeEvent.actionName)}
+      onAccessibilityAction={({ nativeEvent }) => showAdjacentItem(nativeEvent.actionName)}
       style={styles.pager}
     >
       <Gallery

@@ -69,7 +69,7 @@ export function Viewer({ itemIds, initialItemId, tileFrame, onClosed, onOpenCame
         onOpenCamera={onOpenCamera}
         onToggleStar={star.toggleStar}
         onEdit={() => onEdit(item)}
-        onTurnPage={(direction) => pagerRef.current.turnPage(direction)}
+        onShowAdjacentItem={(direction) => pagerRef.current.showAdjacentItem(direction)}
       />
     </Screen>
   );

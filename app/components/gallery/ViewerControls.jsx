@@ -19,7 +19,7 @@ export function ViewerControls({
   onOpenCamera,
   onToggleStar,
   onEdit,
-  onTurnPage,
+  onShowAdjacentItem,
 }) {
   const { t } = useTranslation();
   const isVideo = item.kind === "video";
@@ -49,7 +49,7 @@ export function ViewerControls({
           <AdjacentItemButton
             direction="previous"
             itemId={previousItemId}
-            onPress={() => onTurnPage("previous")}
+            onPress={() => onShowAdjacentItem("previous")}
           />
           <StarButton key={item.id} isStarred={item.starred} onPress={onToggleStar} />
           {isVideo ? (
@@ -72,7 +72,7 @@ export function ViewerControls({
           <AdjacentItemButton
             direction="next"
             itemId={nextItemId}
-            onPress={() => onTurnPage("next")}
+            onPress={() => onShowAdjacentItem("next")}
           />
         </View>
       </Animated.View>

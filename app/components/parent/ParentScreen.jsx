@@ -50,7 +50,7 @@ export function ParentScreen({
       </View>
       {isScrollable ? (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          <SettingsError style={[styles.writeError, styles.column]} />
+          <SettingsError style={[styles.settingsError, styles.column]} />
           <ScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { flex: 1 },
-  writeError: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  settingsError: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   column: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   content: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -5,7 +5,6 @@ import { BurstReview } from "../../components/manageMedia/BurstReview";
 import { MediaMessage } from "../../components/manageMedia/MediaMessage";
 import { ParentMediaScreen } from "../../components/manageMedia/ParentMediaScreen";
 import { Snackbar } from "../../components/manageMedia/Snackbar";
-import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { useMediaStore } from "../../context/AppContext";
 import { useSnackbar } from "../../hooks/manageMedia/useSnackbar";
 import { useRestore } from "../../hooks/storage/useRestore";
@@ -17,7 +16,7 @@ export function BurstsScreen() {
   const bursts = useMediaStore(selectBursts);
   const [reviewedBurst, setReviewedBurst] = useState(null);
   const snackbar = useSnackbar();
-  const { offerUndo, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
+  const { offerUndo, atRiskSheet } = useRestore(snackbar);
 
   function handleRemoved(photos) {
     setReviewedBurst(null);
@@ -30,9 +29,6 @@ export function BurstsScreen() {
       onRemoved={handleRemoved}
       onClose={() => setReviewedBurst(null)}
     />
-  );
-  const atRiskSheet = atRiskItems.length > 0 && (
-    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
   );
 
   return (

@@ -6,7 +6,6 @@ import { ManageMediaToolbar } from "../../components/manageMedia/ManageMediaTool
 import { MediaFilterControl } from "../../components/manageMedia/MediaFilterControl";
 import { SaveSheet } from "../../components/manageMedia/SaveSheet";
 import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
-import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { useMediaStore } from "../../context/AppContext";
 import { useSaveToPhotos } from "../../hooks/manageMedia/useSaveToPhotos";
 import { useSelection } from "../../hooks/manageMedia/useSelection";
@@ -36,7 +35,7 @@ export function ManageMediaScreen({ route }) {
   const saveFlow = useSaveToPhotos(selection);
   const snackbar = useSnackbar();
   const shareItem = useShareItem(snackbar);
-  const { offerUndo, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
+  const { offerUndo, atRiskSheet } = useRestore(snackbar);
 
   function handleDeleted(items) {
     setItemsToDelete(null);
@@ -63,9 +62,6 @@ export function ManageMediaScreen({ route }) {
       onErased={handleErased}
       onDismiss={() => setItemsToDelete(null)}
     />
-  );
-  const atRiskSheet = atRiskItems.length > 0 && (
-    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
   );
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Text } from "../../components/common/Text";
 import { RecentlyRemovedToolbar } from "../../components/manageMedia/RecentlyRemovedToolbar";
 import { SelectionScreen } from "../../components/manageMedia/SelectionScreen";
-import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { EraseSheet } from "../../components/storage/EraseSheet";
 import { useMediaStore } from "../../context/AppContext";
 import { useSelection } from "../../hooks/manageMedia/useSelection";
@@ -22,7 +21,7 @@ export function RecentlyRemovedScreen() {
   const { selection, getSelectedItems } = useSelection(ids);
   const [itemsToErase, setItemsToErase] = useState(null);
   const snackbar = useSnackbar();
-  const { restoreItems, isRestoring, atRiskItems, clearAtRiskItems } = useRestore(snackbar);
+  const { restoreItems, isRestoring, atRiskSheet } = useRestore(snackbar);
   useClearCleanupNotice();
 
   function getDaysLeftBadge(item) {
@@ -45,9 +44,6 @@ export function RecentlyRemovedScreen() {
       onErased={handleErased}
       onDismiss={() => setItemsToErase(null)}
     />
-  );
-  const atRiskSheet = atRiskItems.length > 0 && (
-    <AtRiskSheet items={atRiskItems} onClose={clearAtRiskItems} />
   );
 
   return (

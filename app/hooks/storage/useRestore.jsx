@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AtRiskSheet } from "../../components/storage/AtRiskSheet";
 import { useStores } from "../../context/AppContext";
 import { restoreAndFindAtRisk } from "../../stores/cleanupPlans";
 import { logError } from "../../utils/logError";
 
 /**
  * Restores items and reports the result to `snackbar`. `offerUndo(items)` reports their removal there.
- * `atRiskItems` are the restored items that the next cleanup would remove again.
+ * `atRiskSheet`, a screen's overlay, is set when the next cleanup would remove some of them again.
  */
 export function useRestore(snackbar) {
   const { t } = useTranslation();
@@ -37,11 +38,9 @@ export function useRestore(snackbar) {
     });
   }
 
-  return {
-    restoreItems,
-    offerUndo,
-    isRestoring,
-    atRiskItems,
-    clearAtRiskItems: () => setAtRiskItems([]),
-  };
+  const atRiskSheet = atRiskItems.length > 0 && (
+    <AtRiskSheet items={atRiskItems} onClose={() => setAtRiskItems([])} />
+  );
+
+  return { restoreItems, offerUndo, isRestoring, atRiskSheet };
 }
