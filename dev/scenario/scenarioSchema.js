@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 const PERMISSION_STATUSES = ["granted", "undetermined", "denied"];
-const OPERATION_MODES = ["normal", "slow", "failing"];
+const OPERATION_MODES = ["normal", "slow", "pending", "failing"];
 const ROTATIONS = [0, 90, 180, 270];
 export const BACK_SCENES = [
   "dogs",

@@ -1,24 +1,23 @@
+import pTimeout from "p-timeout";
 import { getScenario, subscribeToParameter } from "./scenarioStore";
 
-const SLOW_OPERATION_MS = 30_000;
+const MAX_DELAY_MS_BY_MODE = { slow: 30_000, pending: Infinity };
 
-function waitForParameterChange(parameterName, timeoutMs) {
+function waitForParameterChange(parameterName) {
   return new Promise((resolve) => {
-    const timer = setTimeout(finishWaiting, timeoutMs);
-    const unsubscribe = subscribeToParameter(parameterName, finishWaiting);
-
-    function finishWaiting() {
-      clearTimeout(timer);
+    const unsubscribe = subscribeToParameter(parameterName, () => {
       unsubscribe();
       resolve();
-    }
+    });
   });
 }
 
-/** Delays while the scenario parameter is "slow", and rejects when it is "failing". */
+/** Delays while the scenario parameter is "slow" or "pending", and rejects when it is "failing". */
 export async function simulateOperation(parameterName) {
-  if (getScenario()[parameterName] === "slow") {
-    await waitForParameterChange(parameterName, SLOW_OPERATION_MS);
+  const milliseconds = MAX_DELAY_MS_BY_MODE[getScenario()[parameterName]];
+  if (milliseconds) {
+    // With `message: false`, a timeout resolves.
+    await pTimeout(waitForParameterChange(parameterName), { milliseconds, message: false });
   }
   if (getScenario()[parameterName] === "failing") {
     throw new Error(`Simulated failure: ${parameterName}=failing`);

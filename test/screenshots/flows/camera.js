@@ -13,7 +13,7 @@ export const audience = "child";
 export const flows = [
   {
     name: "the first launch",
-    scenario: { cameraPermission: "undetermined", cameraStart: "slow" },
+    scenario: { cameraPermission: "undetermined", cameraStart: "pending" },
     async run(page, inspectState) {
       await inspectState("permission");
 
@@ -37,6 +37,7 @@ export const flows = [
       await inspectState("low-space");
 
       await updateScenario(page, { cameraStart: "crashing" });
+      await page.getByText("got dizzy").waitFor();
       await inspectState("crash");
     },
   },

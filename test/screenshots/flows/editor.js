@@ -62,7 +62,7 @@ export const flows = [
       await tapControls(page, "Keep going", "Save");
       await inspectState("low-space");
 
-      await updateScenario(page, { freeMb: 1000, writes: "slow" });
+      await updateScenario(page, { freeMb: 1000, writes: "pending" });
       await tapControls(page, "Keep going", "Save");
       await inspectState("saving");
 
@@ -73,7 +73,7 @@ export const flows = [
   },
   {
     name: "opening a photo in the Editor",
-    scenario: { items: 1, fileReads: "slow" },
+    scenario: { items: 1, fileReads: "pending" },
     async run(page, inspectState) {
       await openViewer(page);
       await tapControl(page, "Edit");

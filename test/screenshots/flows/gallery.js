@@ -6,7 +6,7 @@ export const audience = "child";
 export const flows = [
   {
     name: "an empty gallery",
-    scenario: { removed: 1, reads: "slow" },
+    scenario: { removed: 1, reads: "pending" },
     async run(page, inspectState) {
       await tapControl(page, "Gallery");
       await inspectState("loading");

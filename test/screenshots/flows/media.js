@@ -1,4 +1,4 @@
-import { pressBack, tapControl, tapControls, updateScenario } from "../../e2e/support";
+import { getControls, pressBack, tapControl, tapControls, updateScenario } from "../../e2e/support";
 import { openParentArea } from "../../e2e/support/parentArea";
 import { tapTiles } from "../../e2e/support/parentMedia";
 
@@ -7,7 +7,7 @@ export const audience = "parent";
 export const flows = [
   {
     name: "Manage media without items",
-    scenario: { removed: 1, reads: "slow" },
+    scenario: { removed: 1, reads: "pending" },
     async run(page, inspectState) {
       await openParentArea(page, "Manage media");
       await inspectState("loading");
@@ -22,7 +22,7 @@ export const flows = [
   },
   {
     name: "saving and deleting items",
-    scenario: { items: 40, librarySaves: "slow" },
+    scenario: { items: 40, librarySaves: "pending" },
     async run(page, inspectState) {
       await openParentArea(page, "Review", "Save to Photos", "Don’t Allow");
       await inspectState("save-denied");
@@ -33,6 +33,7 @@ export const flows = [
       await inspectState("save-progress");
 
       await updateScenario(page, { librarySaves: "intermittent" });
+      await getControls(page, "Retry").waitFor();
       await inspectState("save-failed");
 
       await updateScenario(page, { librarySaves: "normal" });
