@@ -1,4 +1,4 @@
-// Writes assets/licences.json, which the Licences screen shows. Run `npm run build:bundles` first.
+// Writes assets/licences.json, which the Licences screen shows. Run after a change of dependencies.
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { format, resolveConfig } from "prettier";
 import { findSourcePackages, readPhoneBundles } from "./phoneBundles.mjs";
