@@ -10,6 +10,8 @@ import {
   waitForCamera,
 } from "./support";
 
+test.use({ reducedMotion: "no-preference" });
+
 test("a photo and a video survive a reload, take a star and play in the slideshow", async ({
   page,
 }) => {

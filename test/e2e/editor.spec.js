@@ -42,6 +42,8 @@ function getMaxDifference(firstGrid, secondGrid) {
   return Math.max(...firstGrid.map((value, index) => Math.abs(value - secondGrid[index])));
 }
 
+test.use({ reducedMotion: "no-preference" });
+
 test.beforeEach(async ({ page }) => {
   await openApp(page, { items: 1 });
   await openEditor(page);

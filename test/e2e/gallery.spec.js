@@ -9,6 +9,8 @@ async function getZoomScale(page) {
   return width / SCREEN_WIDTH;
 }
 
+test.use({ reducedMotion: "no-preference" });
+
 test.describe("the Viewer", () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { items: 2 });

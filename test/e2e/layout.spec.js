@@ -6,9 +6,6 @@ import { findLayoutViolations } from "./support/layoutViolations";
 // Covers the resize event, the onLayout callbacks and the render that follows them.
 const RELAYOUT_MS = 150;
 
-// Without the looping animations, the checks take about 40% less CPU time.
-test.use({ reducedMotion: "reduce" });
-
 for (const flow of SCREEN_FLOWS) {
   test(
     `${flow.name}: each state meets the layout rules at every size`,
