@@ -4,7 +4,7 @@ import { useServices } from "../context/AppContext";
 import { useVoice } from "./useVoice";
 
 /**
- * Speaks `text` when it appears, or under another screen when its own regains focus. Null speaks
+ * Speaks `text` when it appears; on a covered screen, once that screen regains focus. Null speaks
  * nothing. The voice is silent under a screen reader, which reads the text if `isAnnounced`.
  */
 export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
@@ -20,8 +20,9 @@ export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
 
   useEffect(() => {
     if (!text) return;
-    if (navigation && !navigation.isFocused())
+    if (navigation && !navigation.isFocused()) {
       return navigation.addListener("focus", () => speakPrompt());
+    }
     speakPrompt();
     return () => speech.stop();
   }, [navigation, speech, text]);
