@@ -63,13 +63,16 @@ export async function renderCollage({ files, photoUris, frameId }) {
     width: PAGE_SIZE.width * PIXELS_PER_UNIT,
     height: PAGE_SIZE.height * PIXELS_PER_UNIT,
   };
+  let firstPhotoBytes;
   const jpegBytes = await renderJpegBytes(sizePx, async (canvas) => {
     canvas.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
     drawShape(canvas, PAGE);
     // Each photo is disposed before the next loads: six decoded 12 MP photos need 290 MB.
     for (const [index, uri] of photoUris.entries()) {
+      const bytes = await files.readBytes(uri);
+      firstPhotoBytes ??= bytes;
       await runWithImageLoader(files, async (imageLoader) => {
-        drawCell(canvas, await imageLoader.loadPhoto(uri), CELLS[index]);
+        drawCell(canvas, await imageLoader.decodePhoto(uri, bytes), CELLS[index]);
       });
     }
     await runWithImageLoader(files, async (imageLoader) => {
@@ -78,5 +81,5 @@ export async function renderCollage({ files, photoUris, frameId }) {
     });
   });
   // The photos come from one phone, so they share a profile.
-  return copyColorProfile(await files.readBytes(photoUris[0]), jpegBytes);
+  return copyColorProfile(firstPhotoBytes, jpegBytes);
 }
