@@ -6,6 +6,7 @@ import { useVoice } from "./useVoice";
 /**
  * Speaks `text` when it appears; on a covered screen, once that screen regains focus. Null speaks
  * nothing. The voice is silent under a screen reader, which reads the text if `isAnnounced`.
+ * Returns a function that repeats the prompt.
  */
 export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
   const { speech, system } = useServices();
@@ -13,17 +14,21 @@ export function useSpokenPrompt(text, { isAnnounced = true } = {}) {
   const navigation = use(NavigationContext);
   const speakText = useVoice();
 
-  const speakPrompt = useEffectEvent(() => {
+  function speakPrompt() {
     if (isAnnounced) system.announce(text);
     speakText(text);
-  });
+  }
+
+  const handleShown = useEffectEvent(speakPrompt);
 
   useEffect(() => {
     if (!text) return;
     if (navigation && !navigation.isFocused()) {
-      return navigation.addListener("focus", () => speakPrompt());
+      return navigation.addListener("focus", () => handleShown());
     }
-    speakPrompt();
+    handleShown();
     return () => speech.stop();
   }, [navigation, speech, text]);
+
+  return speakPrompt;
 }
