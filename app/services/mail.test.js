@@ -21,3 +21,9 @@ test.each([true, false])("mail.isAvailable resolves with the library's %s", asyn
 
   expect(await mail.isAvailable()).toBe(isAvailable);
 });
+
+test("mail.compose rejects without a mail account", async () => {
+  composeAsync.mockRejectedValueOnce(new Error("Mail services are not available"));
+
+  await expect(mail.compose(MESSAGE)).rejects.toThrow("not available");
+});

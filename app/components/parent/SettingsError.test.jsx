@@ -15,8 +15,11 @@ describe("a failed write of the settings", () => {
     await press("5 min");
   });
 
-  test("is reported on screen and to a screen reader", () => {
+  test("is reported on screen", () => {
     expect(screen.getByText(ERROR_TITLE)).toBeOnTheScreen();
+  });
+
+  test("is announced to a screen reader", () => {
     expect(services.system.announce).toHaveBeenLastCalledWith(ERROR_TITLE);
   });
 

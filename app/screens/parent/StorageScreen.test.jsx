@@ -160,7 +160,7 @@ describe("Run cleanup now", () => {
     expect(screen.getByText("Removing did not finish")).toBeOnTheScreen();
   });
 
-  test("offers Erase now with the result when space is low", async () => {
+  async function eraseResultWithLowSpace() {
     const services = createFakeServices();
     services.files.setFreeBytes(199_000_000);
     const { items } = await openCleanupPreview(services);
@@ -168,8 +168,18 @@ describe("Run cleanup now", () => {
 
     await press("Erase now to free 4 MB");
     await press("Erase 2 items");
+    return { items, services };
+  }
+
+  test("offers Erase now with the result when space is low", async () => {
+    const { items, services } = await eraseResultWithLowSpace();
 
     expect(getStoredItems(services)).toEqual([items[0]]);
+  });
+
+  test("reports the space that Erase now freed", async () => {
+    await eraseResultWithLowSpace();
+
     expect(screen.getByText("2 items erased, 4 MB freed")).toBeOnTheScreen();
   });
 

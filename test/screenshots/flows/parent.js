@@ -117,6 +117,9 @@ export const flows = [
       await tapControls(page, "Back", "Turn timer", "5 min");
       await inspectState("large-text-turn-timer");
 
+      await tapControls(page, "Back", "Sounds and voice", "Voice");
+      await inspectState("large-text-sounds");
+
       await tapControls(page, "Back", "Usage sharing", "Share usage counts");
       await inspectState("large-text-usage");
 

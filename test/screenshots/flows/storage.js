@@ -15,7 +15,11 @@ export const flows = [
       await tapControl(page, "Weekly");
       await inspectState("cleanup-schedule");
 
-      await tapControls(page, "Done", "Run cleanup now");
+      await tapControl(page, "Done");
+      await page.getByText("The next run").scrollIntoViewIfNeeded();
+      await inspectState("cleanup-forecast");
+
+      await tapControl(page, "Run cleanup now");
       await inspectState("cleanup-preview");
 
       await tapControl(page, /^Remove \d+ items/);
